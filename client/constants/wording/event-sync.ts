@@ -1,0 +1,1 @@
+export const eventSync = { title: "Events" };

@@ -1,0 +1,1 @@
+export const sms = { send: "Send by SMS" };
