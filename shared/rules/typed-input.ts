@@ -27,8 +27,9 @@ const ZEROS = [
 /** Latin digits and plain signs, without the invisible marks that pasted text carries. */
 export function toPlainDigits(text: string): string {
   if (/^[ -~]*$/.test(text)) return text;
+  // A long press on a digit gives a superscript, which is kept: 10² is not 102.
   return text
-    .normalize("NFKC")
+    .replace(/\P{No}+/gu, (run) => run.normalize("NFKC"))
     .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c\ufeff]/g, "")
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(/\u060c/g, ",")
