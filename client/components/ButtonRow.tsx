@@ -1,0 +1,13 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/constants/tokens";
+
+/** Buttons or chips side by side, wrapping when they do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+});
