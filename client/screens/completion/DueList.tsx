@@ -1,0 +1,3 @@
+export function DueList(): null {
+  return null;
+}

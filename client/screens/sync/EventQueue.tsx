@@ -1,0 +1,3 @@
+export function EventQueue(): null {
+  return null;
+}
