@@ -1,0 +1,97 @@
+import { z } from "zod";
+
+import { uid } from "@shared/models/wire";
+import { withEntry } from "@shared/rules/collections";
+
+import { changeSetup, type MetadataRow } from "../../storage/metadata";
+import type { Backend } from "../backend";
+import { parseInput, Refusal } from "../refusal";
+import { mergeUsers, readUserChanges } from "../users";
+import { type Item, STORED_KINDS } from "./graph";
+import { linkGraph } from "./link";
+import { catalogOf } from "./registry";
+
+const exportSchema = z.looseObject(
+  Object.fromEntries(
+    STORED_KINDS.map((kind) => [
+      kind,
+      z.array(z.looseObject({ id: uid })).default([]),
+    ]),
+  ),
+);
+
+export interface MetadataReport {
+  status: "OK";
+  stats: { created: number; updated: number; ignored: number; total: number };
+  /** What was left out or will not show in the app, and why. */
+  skipped: { kind: string; count: number; reason: string }[];
+}
+
+const keyOf = (kind: string, id: string): string => `${kind}/${id}`;
+
+/** A property that the change leaves out is kept, and one that it sets to `null` is removed. */
+function merged(old: Item | undefined, change: Item): Item {
+  const properties = Object.entries(change).reduce<Record<string, unknown>>(
+    (item, [property, value]) => withEntry(item, property, value),
+    { ...old },
+  );
+  return { ...properties, id: change.id };
+}
+
+/** Merges a DHIS2 metadata export by id. It is stored whole or not at all. */
+export async function importMetadata(
+  backend: Backend,
+  body: unknown,
+): Promise<MetadataReport> {
+  const lists = parseInput(exportSchema, body);
+  const userChanges = await readUserChanges(body);
+  const incoming = STORED_KINDS.flatMap((kind) =>
+    (lists[kind] ?? []).map((item) => ({ kind, item })),
+  );
+  const skipped = Object.entries<unknown>(lists).flatMap(([kind, list]) =>
+    Array.isArray(list) &&
+    list.length > 0 &&
+    kind !== "users" &&
+    !STORED_KINDS.includes(kind)
+      ? [{ kind, count: list.length, reason: "the app does not use them" }]
+      : [],
+  );
+  if (incoming.length + userChanges.length === 0)
+    throw new Refusal(400, "The file holds no metadata that this server uses");
+
+  const { rows, users, created } = await changeSetup(backend.db, (current) => {
+    const all = new Map(
+      current.rows.map((row) => [keyOf(row.kind, row.id), row]),
+    );
+    const changed = new Map<string, MetadataRow>();
+    for (const { kind, item } of incoming) {
+      const key = keyOf(kind, item.id);
+      const row = { kind, id: item.id, body: merged(all.get(key)?.body, item) };
+      all.set(key, row);
+      changed.set(key, row);
+    }
+    const catalog = catalogOf(linkGraph([...all.values()]));
+    const users = mergeUsers(catalog, current.users, userChanges);
+    const newUsers = users.filter(
+      ({ id }) => !current.users.some((user) => user.id === id),
+    );
+    return {
+      rows: [...changed.values()],
+      users,
+      created: all.size - current.rows.length + newUsers.length,
+    };
+  });
+
+  const stored = rows.length + users.length;
+  const ignored = skipped.reduce((sum, { count }) => sum + count, 0);
+  return {
+    status: "OK",
+    stats: {
+      created,
+      updated: stored - created,
+      ignored,
+      total: stored + ignored,
+    },
+    skipped,
+  };
+}
