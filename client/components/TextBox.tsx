@@ -28,6 +28,7 @@ export function TextBox({
   return (
     <TextInput
       aria-invalid={invalid}
+      editable={!rest.readOnly}
       placeholderTextColor={palette.muted}
       keyboardAppearance={palette.isDark ? "dark" : "light"}
       style={[styles.box, colours, style]}
