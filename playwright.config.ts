@@ -4,7 +4,7 @@ import { defineConfig } from "@playwright/test";
 
 const onPath = (process.env.PATH ?? "")
   .split(delimiter)
-  .flatMap((folder) =>
+  .flatMap((folder: string) =>
     ["chromium", "chromium-browser"].map((name) => join(folder, name)),
   );
 

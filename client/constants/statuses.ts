@@ -23,7 +23,7 @@ export const STATUSES = {
   },
   draft: { word: words.draft, icon: "edit-3", tone: "draft" },
   complete: { word: words.complete, icon: "check-circle", tone: "complete" },
-  unsent: { word: words.unsent, icon: "smartphone", tone: "draft" },
+  unsent: { word: words.unsent, icon: "arrow-up-circle", tone: "draft" },
   syncing: { word: words.syncing, icon: "refresh-cw", tone: "draft" },
   synced: { word: words.synced, icon: "cloud", tone: "synced" },
   smsSent: { word: words.smsSent, icon: "message-square", tone: "sms" },

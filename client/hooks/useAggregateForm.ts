@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 
 import type { FormRef, Sheet } from "@shared/models/sheet";
@@ -75,8 +75,14 @@ export function useAggregateForm(form: FormRef, startCell?: string): FormState {
   const coverage = useRecord(COVERAGE);
   const name = sheetName(form);
   const { sheets, error } = useSheets(useMemo(() => [name], [name]));
+  const sheet = sheets.get(name);
+  const [shown] = useState(() => new Map<string, Sheet | undefined>());
+  useEffect(() => void shown.set(name, sheet), [shown, name, sheet]);
   const entry = useFieldEntry(
-    useMemo(() => cellWriter(session, form), [session, form]),
+    useMemo(
+      () => cellWriter(session, form, () => shown.get(sheetName(form))),
+      [session, form, shown],
+    ),
   );
   const { autosave, unsaved, register, focus, focusFirst } = entry;
 
@@ -108,7 +114,6 @@ export function useAggregateForm(form: FormRef, startCell?: string): FormState {
     return { type: autosave.type, commit: autosave.commit, register, next };
   }, [autosave, register, focus, focusFirst, layout, form.attribute]);
 
-  const sheet = sheets.get(name);
   if (!layout || !isPeriodic(dataSet)) return { state: "gone" };
   if (!sheet)
     return error ? { state: "failed", message: error } : { state: "loading" };

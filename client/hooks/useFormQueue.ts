@@ -10,6 +10,7 @@ import {
   takeServerCompletion,
   takeServerValues,
 } from "@/lib/actions/resolve-forms";
+import { REMEMBERED_NAMES } from "@/lib/actions/remember-names";
 import { inBackground } from "@/lib/actions/trouble";
 import {
   describeFailure,
@@ -18,7 +19,7 @@ import {
   type QueueLine,
 } from "@/lib/views/queue-views";
 
-import { useSession } from "./useSession";
+import { useRecord, useSession } from "./useSession";
 
 export type { QueuedForm, QueueLine };
 
@@ -36,6 +37,7 @@ export interface FormQueue {
 export function useFormQueue(): FormQueue {
   const session = useSession();
   const { catalog, store } = session;
+  const names = useRecord(REMEMBERED_NAMES);
   const focused = useIsFocused();
   const snapshot = useCallback(
     () => (focused ? store.sheets.unsettled : null),
@@ -44,8 +46,8 @@ export function useFormQueue(): FormQueue {
   const unsettled = useSyncExternalStore(store.sheets.subscribe, snapshot);
   return {
     forms: useMemo(
-      () => (unsettled ? queuedForms(catalog, unsettled) : []),
-      [catalog, unsettled],
+      () => (unsettled ? queuedForms(catalog, unsettled, names) : []),
+      [catalog, unsettled, names],
     ),
     describe: (failure) => describeFailure(catalog, failure),
     retry: (form, { keys }) => inBackground(retryInForm(form, keys)),

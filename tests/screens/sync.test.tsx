@@ -221,12 +221,20 @@ test("a clock that was reset gets a warning, and March stays reachable", async (
 test("unsent work outlives a form that was taken away", async () => {
   await enterInMarch({ Admissions: "5" });
   await server.admin("POST", "/api/metadata", {
-    dataSets: [{ ...clinic.dataSets[0], organisationUnits: [] }],
+    users: [
+      {
+        ...clinic.users[0],
+        dataSets: clinic.dataSets.slice(1).map(({ id }) => ({ id })),
+      },
+    ],
   });
   await openTab("Sync");
   await press("Refresh metadata");
   await syncEnded();
-  await see(/^Admissions(1,.*)?: 5$/);
+  await button(
+    "Hill Clinic · March 2026, Outpatients, 1 value. This form is no longer",
+  );
+  await see("Admissions: 5");
   await goHome();
   await see("1 unsynced");
   await button("Aggregate, 3 forms");

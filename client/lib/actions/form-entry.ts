@@ -31,13 +31,17 @@ function commitText(
   });
 }
 
-/** Writes one form's cells, which it names by their cell keys. */
-export function cellWriter(session: Session, form: FormRef): FieldWriter {
+/** Writes one form's cells, which it names by their cell keys. `shown` gives the sheet on screen. */
+export function cellWriter(
+  session: Session,
+  form: FormRef,
+  shown: () => Sheet | undefined,
+): FieldWriter {
   const { sheets } = session.store;
   const name = sheetName(form);
   const { dataSet } = form;
   return {
-    valueOf: (key) => sheets.peek(name)?.values[key] ?? null,
+    valueOf: (key) => (sheets.peek(name) ?? shown())?.values[key] ?? null,
     keepDraft: (key, typing) =>
       sheets.update(name, (sheet) =>
         keepDraft(sheet, key, { ...typing, dataSet }),

@@ -18,6 +18,7 @@ import { IDLE_SYNC, useSyncState } from "@/lib/stores/sync-state";
 import { startAutoSync } from "./auto-sync";
 import { adoptEventDrafts } from "./events/event-drafts";
 import { adoptFormDrafts } from "./form-entry";
+import { rememberNames } from "./remember-names";
 import { stopSyncing } from "./sync";
 import { reportTrouble } from "./trouble";
 
@@ -63,8 +64,10 @@ export async function endSession(): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  const id = useSessionState.getState().session?.account.id;
-  if (!id) return;
+  const { session } = useSessionState.getState();
+  if (!session) return;
+  const { id } = session.account;
+  await rememberNames(session);
   await passwordKeeper.erase(id);
   await currentDevice().records.set(LAST_ACCOUNT, { id, signedIn: false });
   await endSession();

@@ -16,6 +16,7 @@ import { refreshSetup } from "@/lib/sync/refresh-setup";
 import { runSync, type SyncPlan } from "@/lib/sync/run-sync";
 
 import { checkOnline } from "./online-sign-in";
+import { rememberNames } from "./remember-names";
 
 /** One run goes at a time. What is asked for meanwhile is merged into the next. */
 
@@ -57,6 +58,7 @@ async function renewMetadata(
   const profile = await fetchProfile(api);
   if (profile.id !== session.account.userId)
     throw new Refusal(wording.signIn.otherUser);
+  await rememberNames(session);
   const { metadata, ...setup } = await refreshSetup(
     api,
     session.store,

@@ -165,10 +165,31 @@ function queuedForm(catalog: Catalog, sheet: Sheet, form: FormRef): QueuedForm {
   };
 }
 
+/** Where an id stands in for a name that the metadata no longer has, puts the remembered name. */
+function withRemembered(
+  queued: QueuedForm,
+  names: Record<string, string>,
+): QueuedForm {
+  const named = (text: string): string =>
+    text
+      .replace(
+        /\b[A-Za-z][A-Za-z0-9]{10}\b/g,
+        (id) => (Object.hasOwn(names, id) && names[id]) || id,
+      )
+      .replace(/(,| ·) default\b/, "");
+  return {
+    ...queued,
+    title: named(queued.title),
+    place: named(queued.place),
+    lines: queued.lines.map((line) => ({ ...line, title: named(line.title) })),
+  };
+}
+
 /** Every form with work that exists only on this phone, those that need attention first. */
 export function queuedForms(
   catalog: Catalog,
   unsettled: ReadonlyMap<string, Sheet>,
+  names: Record<string, string>,
 ): QueuedForm[] {
   return [...unsettled]
     .flatMap(([name, sheet]) => {
@@ -188,5 +209,6 @@ export function queuedForms(
         queuedForm(catalog, sheet, formAt(placeOf(name), key)),
       );
     })
+    .map((queued) => withRemembered(queued, names))
     .sort((a, b) => Math.sign(b.lines.length) - Math.sign(a.lines.length));
 }

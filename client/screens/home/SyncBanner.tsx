@@ -10,7 +10,7 @@ export function SyncBanner(): ReactElement {
   const { total, failed } = queues;
   const waiting =
     total > 0
-      ? ({ icon: "smartphone", tone: "draft" } as const)
+      ? ({ icon: "arrow-up-circle", tone: "draft" } as const)
       : ({ icon: "cloud", tone: "synced" } as const);
   const look =
     failed > 0
