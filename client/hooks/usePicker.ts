@@ -1,4 +1,5 @@
-import { useMemo, useState, useSyncExternalStore } from "react";
+import { useMemo, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
 
 import type { CategoryCombo, OrgUnit } from "@shared/models/form-metadata";
 import type { FormRef } from "@shared/models/sheet";
@@ -103,21 +104,16 @@ export function usePicker(): Picker {
     );
   }
 
-  // Any stored change may be a first value in one of these periods.
-  const unsettled = useSyncExternalStore(
-    store.sheets.subscribe,
-    () => store.sheets.unsettled,
+  // Behind an open form the picker follows no sheet, so that it slows no edit.
+  const focused = useIsFocused();
+  const names = useMemo(
+    () =>
+      focused && unit
+        ? periods.map(({ id }) => sheetName({ period: id, unit: unit.id }))
+        : [],
+    [focused, periods, unit],
   );
-  const { sheets } = useSheets(
-    useMemo(
-      () =>
-        periods
-          .map(({ id }) => sheetName({ period: id, unit: unit?.id ?? "" }))
-          .filter((name) => unsettled.has(name) || store.sheets.has(name)),
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- a download adds sheets, and changes `coverage`
-      [periods, unit, store, unsettled, coverage],
-    ),
-  );
+  const { sheets } = useSheets(names);
 
   function badgesOf(of: Period, attribute?: string): StatusLook[] {
     if (!dataSet || !unit || !combo) return [];

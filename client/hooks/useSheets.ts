@@ -25,22 +25,24 @@ export function useSheets(names: string[]): Loaded {
   }));
 
   useEffect(() => {
-    const show = (name: string, sheet: Sheet): void =>
+    const show = (found: [string, Sheet][]): void =>
       setLoaded((known) =>
-        known.sheets.get(name) === sheet
+        found.every(([name, sheet]) => known.sheets.get(name) === sheet)
           ? known
-          : { ...known, sheets: new Map(known.sheets).set(name, sheet) },
+          : { ...known, sheets: new Map([...known.sheets, ...found]) },
       );
-    for (const name of names) {
-      documents.read(name).then(
-        (sheet) => show(name, documents.peek(name) ?? sheet),
-        (error: unknown) =>
-          setLoaded((known) => ({ ...known, error: describeError(error) })),
-      );
-    }
+    const found = new Map<string, Sheet>();
+    documents
+      .scan(names, (sheet, name) => found.set(name, sheet))
+      .catch((error: unknown) =>
+        setLoaded((known) => ({ ...known, error: describeError(error) })),
+      )
+      .finally(() => show([...found]));
     return documents.subscribe((name) => {
       const sheet = names.includes(name) && documents.peek(name);
-      if (sheet) show(name, sheet);
+      if (!sheet) return;
+      found.set(name, sheet);
+      show([[name, sheet]]);
     });
   }, [documents, names]);
   return loaded;

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { Catalog } from "@shared/rules/catalog";
 import type { FormRow } from "@shared/rules/form-layout";
@@ -9,7 +9,7 @@ import { Icon } from "@/components/Icon";
 import { Label } from "@/components/Label";
 import { Panel } from "@/components/Panel";
 import type { CellView } from "@/constants/cell-view";
-import { CONTENT_WIDTH, space, TOUCH } from "@/constants/tokens";
+import { space, TOUCH } from "@/constants/tokens";
 import { wording } from "@/constants/wording";
 
 import type { FormHandlers } from "./controls/control-props";
@@ -20,6 +20,8 @@ type ElementCardProps = {
   /** One for each of the row's cells. */
   views: CellView[];
   total: string | null;
+  /** The width for cells, in points of unscaled text. */
+  room: number;
   readOnly: boolean;
   catalog: Catalog;
   handlers: FormHandlers;
@@ -46,21 +48,19 @@ function Card({
   row,
   views,
   total,
+  room,
   readOnly,
   catalog,
   handlers,
 }: ElementCardProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
   const { field, cells } = row;
   const compact = isNumericType(field.valueType) && !field.options;
   const beside = compact && cells[0]?.label === "";
-  const columns = compact
-    ? columnsFor(row, (Math.min(width, CONTENT_WIDTH) - 48) / fontScale)
-    : 1;
+  const columns = compact ? columnsFor(row, room) : 1;
   const star = (compulsory?: boolean): string => (compulsory ? " *" : "");
 
   return (
-    <Panel>
+    <Panel style={styles.card}>
       <View style={beside ? styles.line : styles.stack}>
         <View style={[styles.line, beside && styles.fill]}>
           <Label variant="row" style={styles.fill}>
@@ -148,12 +148,20 @@ export const ElementCard = memo(
   (a, b) =>
     a.row === b.row &&
     a.total === b.total &&
+    a.room === b.room &&
     a.readOnly === b.readOnly &&
     a.handlers === b.handlers &&
     JSON.stringify(a.views) === JSON.stringify(b.views),
 );
 
 const styles = StyleSheet.create({
+  // A browser then lays out and repaints one card for a key, and not the page.
+  card:
+    Platform.OS === "web"
+      ? ({
+          contain: "content",
+        } as ViewStyle)
+      : {},
   fill: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: space.sm },
   stack: { gap: space.xs },

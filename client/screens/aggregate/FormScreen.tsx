@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { EmptyState } from "@/components/EmptyState";
@@ -10,7 +10,7 @@ import { Spinner } from "@/components/Spinner";
 import { StatusBadge } from "@/components/StatusBadge";
 import { useAggregateForm } from "@/hooks/useAggregateForm";
 import { useSession } from "@/hooks/useSession";
-import { space } from "@/constants/tokens";
+import { CONTENT_WIDTH, space } from "@/constants/tokens";
 import { wording } from "@/constants/wording";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -24,6 +24,7 @@ export default function FormScreen({
   route,
 }: ScreenProps<"Form">): ReactElement {
   const { catalog } = useSession();
+  const { width, fontScale } = useWindowDimensions();
   const form = useAggregateForm(route.params.form, route.params.cell);
   if (form.state !== "open") {
     return (
@@ -73,6 +74,7 @@ export default function FormScreen({
           row={row}
           views={open.viewsOf(row)}
           total={open.totalOf(row)}
+          room={(Math.min(width, CONTENT_WIDTH) - space.huge) / fontScale}
           readOnly={open.readOnly}
           catalog={catalog}
           handlers={open.handlers}
