@@ -5,18 +5,21 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { usePalette } from "@/hooks/presentation/usePalette";
 import PickerScreen from "@/screens/aggregate/PickerScreen";
 import FormScreen from "@/screens/aggregate/FormScreen";
-import ProgramsScreen from "@/screens/events/ProgramsScreen";
-import EventListScreen from "@/screens/events/EventListScreen";
-import EventFormScreen from "@/screens/events/EventFormScreen";
-import DrillDownScreen from "@/screens/dashboard/DrillDownScreen";
-import CompletenessScreen from "@/screens/completion/CompletenessScreen";
-import ReportsScreen from "@/screens/reports/ReportsScreen";
-import ReportScreen from "@/screens/reports/ReportScreen";
-import SettingsScreen from "@/screens/settings/SettingsScreen";
 import SignInScreen from "@/screens/SignInScreen";
 import { wording } from "@/constants/wording";
 
+import {
+  CompletenessScreen,
+  DrillDownScreen,
+  EventFormScreen,
+  EventListScreen,
+  ProgramsScreen,
+  ReportScreen,
+  ReportsScreen,
+  SettingsScreen,
+} from "./later-screens";
 import type { Routes } from "./routes";
+import { screenLayout } from "./screen-layout";
 import TabsNavigator from "./TabsNavigator";
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -37,7 +40,10 @@ export default function AppNavigator({
       theme={theme}
       documentTitle={{ formatter: () => wording.common.appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {signedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabsNavigator} />

@@ -7,14 +7,15 @@ import {
 
 import { Icon } from "@/components/Icon";
 import { usePalette } from "@/hooks/presentation/usePalette";
-import DashboardScreen from "@/screens/dashboard/DashboardScreen";
 import HomeScreen from "@/screens/home/HomeScreen";
 import SyncScreen from "@/screens/sync/SyncScreen";
 import type { IconName } from "@/constants/statuses";
 import { font } from "@/constants/tokens";
 import { wording } from "@/constants/wording";
 
+import { DashboardScreen } from "./later-screens";
 import type { TabRoutes } from "./routes";
+import { screenLayout } from "./screen-layout";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -30,6 +31,7 @@ export default function TabsNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: accent,

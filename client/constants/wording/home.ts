@@ -17,7 +17,7 @@ export const home = {
     events: "Events",
     eventsDetail: (count: number): string => plural(count, "program"),
     dashboard: "Dashboard",
-    dashboardDetail: "Charts and completeness",
+    dashboardDetail: "Trends and reporting",
     reports: "Reports",
     reportsDetail: "View, print and share",
     sync: "Sync",
