@@ -8,7 +8,7 @@ import type {
 } from "../models/sheet";
 import type { Catalog } from "./catalog";
 import { withEntry } from "./collections";
-import { splitCellKey } from "./sheet";
+import { isCellKey, splitCellKey } from "./sheet";
 import { signForm } from "./sheet-edits";
 import { isDroppedZero } from "./value-types";
 
@@ -110,6 +110,10 @@ function acknowledge(sheet: Sheet, { key, edit, value }: Outgoing): void {
   const cell = sheet.pending[key];
   if (cell?.edit === edit) delete sheet.pending[key];
   else if (cell) sheet.pending[key] = { ...cell, base: value };
+  else if (isCellKey(key)) {
+    // It was given up while on its way, and the server has it after all.
+    sheet.values = withEntry(sheet.values, key, value);
+  }
 
   const completion = sheet.completions[key];
   if (completion?.pending?.edit !== edit) return;
@@ -162,7 +166,9 @@ function mergeValue(
 
   const couldBeOurs = theirs.by === undefined || theirs.by === context.username;
   const ours = couldBeOurs
-    ? (sheet.inTransit[key] ?? []).filter(({ value }) => isHeld(value))
+    ? (sheet.inTransit[key] ?? []).filter(
+        ({ value, until }) => isHeld(value) && (theirs.at ?? until) <= until,
+      )
     : [];
   if (pending) {
     const { conflict: _earlier, ...rest } = pending;
@@ -199,6 +205,15 @@ function mergeValue(
   return true;
 }
 
+/** Once the server's copy has been seen, a sending that can no longer arrive explains nothing. */
+function forgetExpired(sheet: Sheet, key: CellKey, now: string): boolean {
+  const travelling = sheet.inTransit[key] ?? [];
+  const rest = travelling.filter(({ until }) => until >= now);
+  if (rest.length > 0) sheet.inTransit[key] = rest;
+  else delete sheet.inTransit[key];
+  return rest.length < travelling.length;
+}
+
 /**
  * Takes in what the server holds for some cells, from a download or the check before an upload.
  * Synced cells follow the server. Unsent ones keep their value: they are acknowledged if the server
@@ -211,8 +226,10 @@ export function mergeValues(
 ): Sheet {
   const next = workingCopy(sheet);
   let changed = false;
-  for (const [key, theirs] of held)
+  for (const [key, theirs] of held) {
     changed = mergeValue(next, key, theirs, context) || changed;
+    changed = forgetExpired(next, key, context.now) || changed;
+  }
   return changed ? next : sheet;
 }
 

@@ -36,6 +36,9 @@ export function splitCellKey(key: CellKey): {
   return { element, combo, attribute, operand: `${element}.${combo}` };
 }
 
+export const isCellKey = (key: CellKey | FormKey): boolean =>
+  key.split(".").length === 3;
+
 export const formKey = ({
   dataSet,
   attribute,

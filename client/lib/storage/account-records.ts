@@ -17,7 +17,7 @@ export interface SyncLogEntry {
 /** Newest first. */
 export const SYNC_LOG = defineRecord<SyncLogEntry[]>("log", []);
 
-/** When a sync last ran to its end, as an ISO timestamp. */
+/** When a sync last downloaded to its end, as an ISO timestamp. */
 export const LAST_SYNC = defineRecord<string | null>("lastSync", null);
 
 export const CLOCKS = defineRecord<ClockReading>("clocks", {

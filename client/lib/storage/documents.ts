@@ -2,7 +2,7 @@ import { chunk } from "@shared/rules/collections";
 
 import { type Disk, READ_BATCH, serialise } from "./disk";
 import { Listeners } from "./listeners";
-import { parseStored, StorageFault } from "./ports";
+import { parseStored, StorageFault, unlessDamaged } from "./ports";
 
 export interface Counted {
   edits: number;
@@ -28,7 +28,7 @@ const RECENT_DOCUMENTS = 64;
 export class Documents<Doc extends Counted> {
   /** Documents with unsent work or drafts. A new map after each change. */
   unsettled: ReadonlyMap<string, Doc> = new Map();
-  /** Unsealed documents that cannot be read. They are reported, and never overwritten. */
+  /** Documents found to be unreadable. They are reported, and never overwritten. */
   readonly damaged: string[] = [];
   /** Keys of stored summaries, by group; `Summaries` adds to it. */
   readonly summaryKeys = new Map<string, Set<string>>();
@@ -159,10 +159,12 @@ export class Documents<Doc extends Counted> {
   private async load(name: string): Promise<Doc> {
     const held = this.peek(name);
     if (held) return held;
-    const document = this.parse(
-      name,
-      (await this.disk.get([this.keyOf("d", name)]))[0],
-    );
+    const [text] = await this.disk.get([this.keyOf("d", name)]);
+    const document = await unlessDamaged(() => this.parse(name, text));
+    if (!document) {
+      if (!this.damaged.includes(name)) this.damaged.push(name);
+      throw new StorageFault("damaged", name);
+    }
     this.adopt(name, document);
     return document;
   }
@@ -234,20 +236,15 @@ export class Documents<Doc extends Counted> {
     name: string,
     text: string | null | undefined,
   ): Promise<void> {
-    const readable = (
-      candidate: string | null | undefined,
-    ): Doc | undefined => {
-      try {
-        return this.parse(name, candidate);
-      } catch (error) {
-        if (error instanceof StorageFault) return undefined;
-        throw error;
-      }
-    };
-    const stored = readable(text);
+    const stored = await unlessDamaged(() => this.parse(name, text));
     const copy =
       !stored && this.mirrored.has(name)
-        ? readable(await this.disk.mirror?.get(this.keyOf("d", name)))
+        ? await unlessDamaged(async () =>
+            this.parse(
+              name,
+              await this.disk.mirror?.get(this.keyOf("d", name)),
+            ),
+          )
         : undefined;
     const document = stored ?? copy;
     if (copy) this.doubtful.set(name, copy);

@@ -25,6 +25,19 @@ export class StorageFault extends Error {
   }
 }
 
+/** The result of a read, or `undefined` if what it needed is damaged. Other errors are thrown. */
+export async function unlessDamaged<Value>(
+  read: () => Value | Promise<Value>,
+): Promise<Value | undefined> {
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof StorageFault && error.reason === "damaged")
+      return undefined;
+    throw error;
+  }
+}
+
 export function parseStored<Value>(
   key: string,
   text: string | null | undefined,

@@ -18,6 +18,8 @@ export function defineRecord<Value>(
 /** The small records of an account, or of the device. All are read at start, so reads are instant. */
 export class Records {
   private readonly values = new Map<string, unknown>();
+  /** Names whose last write failed, and may or may not have landed. */
+  private readonly doubtful = new Set<string>();
   private readonly listeners = new Listeners<string>();
   readonly subscribe = this.listeners.subscribe;
 
@@ -57,8 +59,11 @@ export class Records {
       const before = this.get(record);
       const after = change(before);
       const text = serialise(key, after);
-      if (text === serialise(key, before)) return;
+      if (text === serialise(key, before) && !this.doubtful.has(record.name))
+        return;
+      this.doubtful.add(record.name);
       await this.disk.set(key, text);
+      this.doubtful.delete(record.name);
       this.values.set(record.name, after);
       this.listeners.notify(record.name);
     });

@@ -1,6 +1,6 @@
 import { fitsOneEntry } from "./disk";
 import type { Counted, Documents } from "./documents";
-import { parseStored } from "./ports";
+import { parseStored, unlessDamaged } from "./ports";
 
 /** Something small that is worked out from each document, such as its totals. */
 export interface Summary<Doc, Digest> {
@@ -99,9 +99,9 @@ export class Summaries<Doc extends Counted> {
     return disk.inTurn(async () => {
       if (doubtful.size > 0 || !summaryKeys.get(group)?.has(key)) return null;
       const [text] = await disk.get([key]);
-      const stored = text
-        ? parseStored<Pick<Cached, "version" | "digests">>(key, text)
-        : null;
+      const stored = await unlessDamaged(() =>
+        parseStored<Pick<Cached, "version" | "digests">>(key, text),
+      );
       return stored?.version === version ? stored.digests : null;
     });
   }

@@ -35,6 +35,8 @@ async function fetchHeld(
   for (const dataElement of chunk(elements, ELEMENTS_PER_REQUEST)) {
     const rows = await fetchValues(api, {
       dataElement,
+      // Only the deleted row says who emptied a cell, and when.
+      includeDeleted: "true",
       orgUnit: unique(outboxes.map(({ form }) => form.unit)),
       period: unique(outboxes.map(({ form }) => form.period)),
     });

@@ -30,6 +30,7 @@ import {
 import { COVERAGE } from "@/lib/storage/account-records";
 import { sheetName } from "@/lib/storage/account-store";
 import { COMPLETIONS } from "@/lib/storage/completion-summary";
+import { unlessDamaged } from "@/lib/storage/ports";
 
 import { mergeContext, type SyncContext } from "./sync-context";
 
@@ -68,7 +69,16 @@ const coverOf =
   (key: FormKey): boolean =>
     dataSets.some(({ id }) => key.startsWith(id));
 
-/** Downloads a slice whole, so a synced cell that the answer lacks was removed on the server. */
+/** A damaged sheet is reported by the store and left as it is, so that it holds up no other. */
+async function mergeInto(
+  { store }: SyncContext,
+  name: string,
+  merge: (sheet: Sheet) => Sheet,
+): Promise<void> {
+  await unlessDamaged(() => store.sheets.update(name, merge));
+}
+
+/** Downloads a slice whole, so a cell that the answer lacks was removed on the server. */
 async function fill(context: SyncContext, slice: Slice): Promise<void> {
   const { api, store } = context;
   const startedAt = context.serverNow();
@@ -94,13 +104,11 @@ async function fill(context: SyncContext, slice: Slice): Promise<void> {
       ...completions.keys(),
       ...known,
     ])) {
-      await store.sheets.update(name, (sheet) => {
+      await mergeInto(context, name, (sheet) => {
         const held = new Map(cellsOf(values.get(name)));
-        for (const key of Object.keys(sheet.values)) {
+        for (const key of Object.keys({ ...sheet.values, ...sheet.pending })) {
           const isGone =
-            !held.has(key) &&
-            !sheet.pending[key] &&
-            elements.has(splitCellKey(key).element);
+            !held.has(key) && elements.has(splitCellKey(key).element);
           if (isGone) held.set(key, { value: null });
         }
         const merging = mergeContext(context);
@@ -130,12 +138,18 @@ async function catchUpCompletions(
 
   const theirs = groupBy(listed.held, sheetName);
   const ours = new Map<string, Sheet["completions"]>();
+  const unsummed = new Set<string>();
   for (const period of periodsHeld(context, slice)) {
-    const byUnit = await store.sheetSummaries.read(COMPLETIONS, period);
-    for (const unit of units)
-      if (byUnit[unit]) ours.set(sheetName({ period, unit }), byUnit[unit]);
+    const byUnit = await unlessDamaged(() =>
+      store.sheetSummaries.read(COMPLETIONS, period),
+    );
+    for (const unit of units) {
+      const name = sheetName({ period, unit });
+      if (!byUnit) unsummed.add(name);
+      else if (byUnit[unit]) ours.set(name, byUnit[unit]);
+    }
   }
-  for (const name of new Set([...theirs.keys(), ...ours.keys()])) {
+  for (const name of new Set([...theirs.keys(), ...ours.keys(), ...unsummed])) {
     const merge = (sheet: Sheet): Sheet =>
       mergeCompletions(
         sheet,
@@ -144,17 +158,18 @@ async function catchUpCompletions(
         mergeContext(context),
       );
     const outline = { ...EMPTY_SHEET, completions: ours.get(name) ?? {} };
-    if (merge(outline) !== outline) await store.sheets.update(name, merge);
+    if (unsummed.has(name) || merge(outline) !== outline)
+      await mergeInto(context, name, merge);
   }
   const waiting = [...ours.values()].some((forms) =>
     Object.values(forms).some(({ pending }) => pending),
   );
-  return waiting ? undefined : listed.etag;
+  return waiting || unsummed.size > 0 ? undefined : listed.etag;
 }
 
 /** Takes in what has changed in an area since its cursor. */
 async function catchUp(context: SyncContext, area: Area): Promise<void> {
-  const { api, store, catalog, timeZone } = context;
+  const { api, catalog, timeZone } = context;
   const startedAt = context.serverNow();
   const slice =
     area.cursor !== null &&
@@ -173,7 +188,7 @@ async function catchUp(context: SyncContext, area: Area): Promise<void> {
       ...changes,
     });
     for (const [name, inSheet] of groupBy(rows, sheetName)) {
-      await store.sheets.update(name, (sheet) =>
+      await mergeInto(context, name, (sheet) =>
         mergeValues(sheet, cellsOf(inSheet), mergeContext(context)),
       );
     }
@@ -196,8 +211,11 @@ function updateArea(
   );
 }
 
-/** Brings down values and completions: first what changed, then the backlog, newest first. */
-export async function downloadForms(context: SyncContext): Promise<void> {
+/**
+ * Brings down values and completions: first what changed, then the backlog, newest first. Returns
+ * `false` if it gave way to an upload before the end.
+ */
+export async function downloadForms(context: SyncContext): Promise<boolean> {
   const { store, catalog } = context;
   const today = dayIn(context.serverNow(), context.timeZone);
   await store.records.update(COVERAGE, (coverage) =>
@@ -218,7 +236,7 @@ export async function downloadForms(context: SyncContext): Promise<void> {
   // An area's slices join up, so after a refusal the rest of them wait for the next run.
   const refused = new Set<Area>();
   for (const [done, { area, run }] of steps.entries()) {
-    if (context.shouldYield()) return;
+    if (context.shouldYield()) return false;
     context.onProgress({ stage: "download", done, total: steps.length });
     try {
       if (!refused.has(area)) await run();
@@ -240,4 +258,5 @@ export async function downloadForms(context: SyncContext): Promise<void> {
       strain: known.strain - 1,
     }));
   }
+  return true;
 }

@@ -87,13 +87,16 @@ export async function runSync(
       [open, ...log].slice(0, LOG_LENGTH),
     );
     const context = await exchange(target, plan);
-    if (plan.download) {
-      await downloadForms(context);
+    if (plan.download && (await downloadForms(context))) {
       await downloadEvents(context);
-      await store.records.set(
-        LAST_SYNC,
-        new Date(context.serverNow()).toISOString(),
-      );
+      // After a garbled reply the phone is not up to date. A refusal may stand for good.
+      if (
+        context.refusals.every(({ verdict }) => verdict.outcome === "rejected")
+      )
+        await store.records.set(
+          LAST_SYNC,
+          new Date(context.serverNow()).toISOString(),
+        );
     }
     const [error] = context.refusals;
     const failedToSend =

@@ -34,17 +34,24 @@ const VALUES_PER_REQUEST = 1000;
 /** How long after we gave up on a request a proxy or a busy server might still carry it out. */
 const LATE_ARRIVAL_MS = 3_600_000;
 
+const UNACCOUNTED = { outcome: "unknown", doubt: "unaccounted" } as const;
+
 function outcomeOf(verdict: Verdict): Outcome {
   if (verdict.outcome === "acknowledged") return null;
-  return verdict.outcome === "resend" ? "untaken" : failureOf(verdict);
+  // A refusal that names no culprit may have stored the rest, so they stay in transit.
+  return failureOf(verdict.outcome === "resend" ? UNACCOUNTED : verdict);
 }
 
-/** Notes the sending, sends the changes that are still current, and stores what the reply means. */
+/**
+ * Notes the sending, sends the changes that are still current, and stores what the reply means.
+ * `again` repeats a sending that got an unclear answer, whose note still stands.
+ */
 async function deliver(
   { store, serverNow }: SyncContext,
   form: FormRef,
   current: (sheet: Sheet) => Outgoing[],
   send: (changes: Outgoing[], sheet: Sheet) => Promise<Verdict[]>,
+  again = false,
 ): Promise<[Outgoing, Verdict][]> {
   const name = sheetName(form);
   let changes: Outgoing[] = [];
@@ -52,7 +59,7 @@ async function deliver(
     changes = current(sheet);
     return noteSending(
       sheet,
-      changes,
+      again ? [] : changes,
       new Date(serverNow() + LATE_ARRIVAL_MS).toISOString(),
     );
   });
@@ -61,7 +68,9 @@ async function deliver(
   const verdicts = await send(changes, noted).catch(async (error: unknown) => {
     if (error instanceof BadReply) return changes.map(() => error.verdict);
     const turnedAway =
-      error instanceof Interruption && error.reason === "unauthorized";
+      !again &&
+      error instanceof Interruption &&
+      error.reason === "unauthorized";
     const outcome = turnedAway ? "untaken" : failureFrom(error);
     if (outcome)
       await store.sheets.update(name, (sheet) =>
@@ -74,7 +83,7 @@ async function deliver(
   });
   const results = changes.map((change, at): [Outgoing, Verdict] => [
     change,
-    verdicts[at] ?? { outcome: "unknown", doubt: "unaccounted" },
+    verdicts[at] ?? UNACCOUNTED,
   ]);
   await store.sheets.update(name, (sheet) =>
     settle(
@@ -90,6 +99,7 @@ async function uploadValues(
   form: FormRef,
   values: Outgoing[],
   cleared: Cleared,
+  again = false,
 ): Promise<void> {
   const toSend = ({ key, value }: Outgoing, sheet: Sheet): ValueToSend => {
     const held = cleared.get(queueId(form, key));
@@ -122,6 +132,7 @@ async function uploadValues(
         form,
         changes.map((change) => toSend(change, sheet)),
       ),
+    again,
   );
   // A summary that names no culprit is narrowed down by halves, so one bad value blocks no other.
   const unclear = results
@@ -133,7 +144,7 @@ async function uploadValues(
     .map(([change]) => change);
   if (results.length === 1 || unclear.length === 0) return;
   for (const half of halves(unclear))
-    await uploadValues(context, form, half, cleared);
+    await uploadValues(context, form, half, cleared, true);
 }
 
 const ifCurrent =

@@ -59,12 +59,17 @@ export class Ledger {
   constructor(private readonly server: SimulatedDhis2) {}
 
   /** Call before the save; call the result once the app has reported it as saved. */
-  attempt(id: string, value: Value, givenUp = false) {
+  attempt(id: string, value: Value, needsNoUpload = false) {
     const versions = this.server.history.get(id)?.length ?? 0;
-    const save = { value, versions, givenUp };
+    const save = { value, versions };
     this.typed.add(`${id}=${value}`);
-    this.saved.get(id)?.push(save);
+    this.saved.get(id)?.push({ ...save, givenUp: needsNoUpload });
     return () => this.saved.set(id, [save]);
+  }
+
+  /** From now on the item may be missing from the queue. */
+  release(id: string) {
+    this.attempt(id, null, true);
   }
 
   replaces(id: string, value: Value, afresh = false) {

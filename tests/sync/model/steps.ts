@@ -54,7 +54,14 @@ const linkFault = fc.record({
 });
 
 const anyStep = weighted(
-  [10, step("work", { phone, work, disk: sometimes(5, writeFault(4)) })],
+  [
+    8,
+    step("work", {
+      phone,
+      works: fc.array(work, { minLength: 1, maxLength: 3 }),
+      disk: sometimes(5, writeFault(4)),
+    }),
+  ],
   [
     9,
     step("sync", {

@@ -22,7 +22,7 @@ async function edit(phone: Phone, ledger: Ledger, { cell, to }, fresh) {
   const undo = ledger.lastReplaced(id);
   const value = { new: fresh, clear: null, zero: "0", undo }[to];
   if (value === before.value) return;
-  const confirm = ledger.attempt(id, value);
+  const confirm = ledger.attempt(id, value, value === before.pending?.base);
   ledger.replaces(id, before.value);
   const { origin } = phone;
   const sheet = await phone.enter(form, element, value);
@@ -36,7 +36,7 @@ async function edit(phone: Phone, ledger: Ledger, { cell, to }, fresh) {
     latest?.origin !== origin || latest.late || same(latest.value, value),
     `Lost: ${id}=${value} counts as synced, but this phone sent ${latest?.value}`,
   );
-  ledger.attempt(id, value, true)();
+  ledger.release(id);
 }
 
 async function sign(phone: Phone, ledger: Ledger, step) {
@@ -58,7 +58,7 @@ async function resolve(phone: Phone, ledger: Ledger, { keep }) {
       if (!canYield(pending)) continue;
       await phone.change(form, (now) => {
         const current = now.pending[key];
-        if (!keep) ledger.attempt(id, null, true);
+        if (!keep) ledger.release(id);
         else if (current?.conflict) ledger.replaces(id, current.conflict.value);
         return (keep ? keepMine : takeTheirs)(now, key);
       });
@@ -66,7 +66,7 @@ async function resolve(phone: Phone, ledger: Ledger, { keep }) {
     const key = formKey(form);
     if (keep || sheet.completions[key]?.pending?.failure?.kind !== "refused")
       continue;
-    ledger.attempt(formId(form), null, true);
+    ledger.release(formId(form));
     await phone.change(form, (now) => withdrawSignature(now, key));
   }
 }

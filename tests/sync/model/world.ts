@@ -84,9 +84,10 @@ class World {
 
   work(step) {
     const phone = this.phones[step.phone];
-    return this.withDiskFault(phone, step.disk, () =>
-      this.perform(phone, step.work),
-    );
+    return this.withDiskFault(phone, step.disk, async () => {
+      for (const work of step.works)
+        if (!phone.hardware.killed) await this.perform(phone, work);
+    });
   }
 
   private breakLink(kind: string, deliver) {
