@@ -1,5 +1,6 @@
 import { Command } from "commander";
 
+import { adminCommand } from "./admin/command";
 import { serve } from "./serve";
 
 const program = new Command("health-data");
@@ -14,6 +15,8 @@ program
   .command("server")
   .description("run the backend")
   .action(() => serve({}));
+
+program.addCommand(adminCommand());
 
 function describe(error: unknown): string {
   if (!(error instanceof Error)) return String(error);

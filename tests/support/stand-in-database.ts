@@ -11,6 +11,16 @@ import {
 } from "../../server/storage/database";
 import * as tables from "../../server/storage/tables";
 
+// An open PGlite sets a 10-second timer for its statistics, which would hold up the end of a run.
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(target, self, parameters: Parameters<typeof setTimeout>) {
+    const timer: NodeJS.Timeout = Reflect.apply(target, self, parameters);
+    return new Error().stack?.includes("__setitimer_js")
+      ? timer.unref()
+      : timer;
+  },
+});
+
 /** PGlite takes seconds to start, so an instance is emptied and used again. */
 const idle: Database[] = [];
 

@@ -10,6 +10,7 @@ import { mergeUsers, readUserChanges } from "../users";
 import { type Item, STORED_KINDS } from "./graph";
 import { linkGraph } from "./link";
 import { catalogOf } from "./registry";
+import { reviewImport, type Skipped } from "./review";
 
 const exportSchema = z.looseObject(
   Object.fromEntries(
@@ -24,7 +25,7 @@ export interface MetadataReport {
   status: "OK";
   stats: { created: number; updated: number; ignored: number; total: number };
   /** What was left out or will not show in the app, and why. */
-  skipped: { kind: string; count: number; reason: string }[];
+  skipped: Skipped[];
 }
 
 const keyOf = (kind: string, id: string): string => `${kind}/${id}`;
@@ -38,6 +39,14 @@ function merged(old: Item | undefined, change: Item): Item {
   return { ...properties, id: change.id };
 }
 
+function unusedLists(lists: Record<string, unknown>): Skipped[] {
+  return Object.entries(lists).flatMap(([kind, list]) =>
+    Array.isArray(list) && kind !== "users" && !STORED_KINDS.includes(kind)
+      ? [{ kind, count: list.length, reason: "the app does not use them" }]
+      : [],
+  );
+}
+
 /** Merges a DHIS2 metadata export by id. It is stored whole or not at all. */
 export async function importMetadata(
   backend: Backend,
@@ -48,18 +57,10 @@ export async function importMetadata(
   const incoming = STORED_KINDS.flatMap((kind) =>
     (lists[kind] ?? []).map((item) => ({ kind, item })),
   );
-  const skipped = Object.entries<unknown>(lists).flatMap(([kind, list]) =>
-    Array.isArray(list) &&
-    list.length > 0 &&
-    kind !== "users" &&
-    !STORED_KINDS.includes(kind)
-      ? [{ kind, count: list.length, reason: "the app does not use them" }]
-      : [],
-  );
   if (incoming.length + userChanges.length === 0)
     throw new Refusal(400, "The file holds no metadata that this server uses");
 
-  const { rows, users, created } = await changeSetup(backend.db, (current) => {
+  const { report } = await changeSetup(backend.db, (current) => {
     const all = new Map(
       current.rows.map((row) => [keyOf(row.kind, row.id), row]),
     );
@@ -70,28 +71,47 @@ export async function importMetadata(
       all.set(key, row);
       changed.set(key, row);
     }
-    const catalog = catalogOf(linkGraph([...all.values()]));
-    const users = mergeUsers(catalog, current.users, userChanges);
-    const newUsers = users.filter(
-      ({ id }) => !current.users.some((user) => user.id === id),
-    );
-    return {
-      rows: [...changed.values()],
-      users,
-      created: all.size - current.rows.length + newUsers.length,
-    };
-  });
+    const rows = [...changed.values()];
+    const graph = linkGraph([...all.values()]);
+    const catalog = catalogOf(graph);
+    const notes = reviewImport(graph, rows);
 
-  const stored = rows.length + users.length;
-  const ignored = skipped.reduce((sum, { count }) => sum + count, 0);
-  return {
-    status: "OK",
-    stats: {
+    const known = new Set(current.users.map(({ id }) => id));
+    // An export from DHIS2 lists the users who made it, without their passwords.
+    const accounts = userChanges.filter(
+      ({ id, passwordHash }) =>
+        passwordHash || known.has(id) || rows.length === 0,
+    );
+    const users = mergeUsers(catalog, current.users, accounts);
+    const left = [
+      ...unusedLists(lists),
+      {
+        kind: "users",
+        count: userChanges.length - accounts.length,
+        reason: "a new user needs a password",
+      },
+    ];
+
+    const created =
+      all.size -
+      current.rows.length +
+      users.filter(({ id }) => !known.has(id)).length;
+    const stored = rows.length + users.length;
+    const ignored = left.reduce((sum, { count }) => sum + count, 0);
+    const stats = {
       created,
       updated: stored - created,
       ignored,
       total: stored + ignored,
-    },
-    skipped,
-  };
+    };
+    return {
+      rows,
+      users,
+      report: {
+        stats,
+        skipped: [...notes, ...left].filter(({ count }) => count > 0),
+      },
+    };
+  });
+  return { status: "OK", ...report };
 }

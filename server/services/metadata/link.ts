@@ -10,6 +10,7 @@ import {
   itemsOf,
   STORED_KINDS,
 } from "./graph";
+import { generateOptionCombos } from "./option-combos";
 
 /** An export may state each of these from either side: owner, its list, the member's reference. */
 const OWNERSHIPS = [
@@ -125,6 +126,10 @@ export function linkGraph(rows: MetadataRow[]): Graph {
   for (const { kind, body } of [...DEFAULT_ROWS, ...rows])
     graph.get(kind)?.set(body.id, withDerived(kind, body));
   for (const ownership of OWNERSHIPS) linkOwnership(graph, ownership);
+  for (const combo of itemsOf(graph, "categoryCombos")) {
+    if (itemsIn(combo.categoryOptionCombos).length === 0)
+      combo.categoryOptionCombos = generateOptionCombos(graph, combo);
+  }
   linkAssignments(graph, "dataSets");
   linkAssignments(graph, "programs");
   for (const unit of itemsOf(graph, "organisationUnits"))
