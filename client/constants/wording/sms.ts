@@ -27,7 +27,6 @@ export const sms = {
   noComposer: "This device has no app that can send an SMS.",
   leftOut: "Not in the message",
   needed: "Needed in every message",
-  more: (count: number): string => `and ${count} more`,
   refusals: {
     noCommand: "This form has no SMS command. Your administrator can add one.",
     unclearCommand:
