@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { FormRef } from "@shared/models/sheet";
+import type { FormRef, Sheet } from "@shared/models/sheet";
 import type { SmsPart, SmsPlan } from "@shared/rules/sms/compose";
 
 import { useRecord, useSession } from "@/hooks/useSession";
@@ -29,10 +29,10 @@ export interface SmsSending {
   close(): void;
 }
 
-/** `flush` stores what is still being typed, and resolves to whether it could. */
+/** `latest` stores what is still being typed, and gives `null` if it could not. */
 export function useSmsSending(
   form: FormRef,
-  flush: () => Promise<boolean>,
+  latest: () => Promise<Sheet | null>,
 ): SmsSending {
   const session = useSession();
   const [progress, setProgress] = useState<SmsProgress | null>(null);
@@ -40,8 +40,13 @@ export function useSmsSending(
     setProgress((known) => known && { ...known, error: undefined, ...next });
 
   async function begin(): Promise<void> {
-    if (!(await flush())) return;
-    setProgress({ plan: await planSms(session, form), sent: 0, asking: false });
+    const sheet = await latest();
+    if (!sheet) return;
+    setProgress({
+      plan: planSms(session, form, sheet),
+      sent: 0,
+      asking: false,
+    });
   }
 
   function onPart(

@@ -1,4 +1,4 @@
-import type { FormRef } from "@shared/models/sheet";
+import type { FormRef, Sheet } from "@shared/models/sheet";
 import {
   composeSms,
   type SmsPart,
@@ -13,12 +13,12 @@ import { GATEWAY_NUMBER } from "@/lib/storage/settings";
 import { type Session, timestampOf, todayOf } from "@/lib/stores/session";
 import { Refusal } from "@/lib/sync/describe-error";
 
-export async function planSms(
+export function planSms(
   session: Session,
   form: FormRef,
-): Promise<SmsPlan> {
-  const { catalog, profile, store } = session;
-  const sheet = await store.sheets.read(sheetName(form));
+  sheet: Sheet,
+): SmsPlan {
+  const { catalog, profile } = session;
   return composeSms(
     catalog,
     form,

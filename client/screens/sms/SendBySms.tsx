@@ -9,7 +9,7 @@ import { SmsSheet } from "./SmsSheet";
 
 /** The form's footer button, and its sheet. */
 export function SendBySms({ open }: { open: OpenForm }): ReactElement {
-  const sending = useSmsSending(open.form, open.entry.flush);
+  const sending = useSmsSending(open.form, open.latest);
   return (
     <>
       <ActionButton
