@@ -79,6 +79,7 @@ test("a rescue export, imported, gives the same data as a sync", async () => {
   await syncAll();
   await goHome();
   await openForm("Outpatients", "February 2026");
+  await enter("Admissions", "5");
   await press("Complete");
   await button("Uncomplete");
   await goHome();

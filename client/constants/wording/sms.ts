@@ -15,7 +15,7 @@ export const sms = {
   deny: "Not sent",
   done: "Done",
   sent: (count: number): string =>
-    `${plural(count, "value")} sent by SMS. The app keeps all of it queued until an internet sync confirms it.`,
+    `${plural(count, "value")} sent by SMS. Each stays queued until an internet sync confirms it.`,
   repeat:
     "These values were sent by SMS before. Send them again only if the message did not arrive.",
   completes:
