@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
 import { Touch } from "@/components/Touch";
+import { usePalette } from "@/hooks/presentation/usePalette";
 import type { IconName } from "@/constants/statuses";
 
 type SwitchRowProps = {
@@ -13,12 +14,16 @@ type SwitchRowProps = {
   onChange: (on: boolean) => void;
 };
 
-/** A setting that is on or off. The whole row is its target. */
+/** A setting that is on or off. The whole row is the switch, so the track is only drawn. */
 export function SwitchRow({
   on,
   onChange,
   ...row
 }: SwitchRowProps): ReactElement {
+  const { accent, onAccent, deep, edge } = usePalette();
+  const track = on
+    ? [styles.on, { backgroundColor: accent, borderColor: accent }]
+    : { backgroundColor: deep, borderColor: edge };
   return (
     <Touch
       role="switch"
@@ -29,13 +34,19 @@ export function SwitchRow({
       <Row
         {...row}
         trailing={
-          <Icon
-            name={on ? "toggle-right" : "toggle-left"}
-            size={36}
-            tone={on ? "accent" : "muted"}
-          />
+          <View style={[styles.track, track]}>
+            <View
+              style={[styles.thumb, { backgroundColor: on ? onAccent : edge }]}
+            />
+          </View>
         }
       />
     </Touch>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { width: 50, padding: 3, borderWidth: 1, borderRadius: 15 },
+  on: { alignItems: "flex-end" },
+  thumb: { width: 22, height: 22, borderRadius: 11 },
+});
