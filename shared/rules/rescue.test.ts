@@ -33,14 +33,17 @@ test("an edited event clears the answers that were removed, and a synced one sta
   ]);
 });
 
-test("a value in conflict goes into a file of its own", () => {
+test.each([
+  { conflict: { value: "9" } },
+  { failure: { kind: "refused" as const, message: "No" } },
+])("a value with %j goes into a file of its own", (trouble) => {
   const pending = { edit: 1, dataSet: "s", at: "", base: null };
   const sheet = {
     ...EMPTY_SHEET,
     values: { "a.d.d": "1", "b.d.d": "2" },
     pending: {
       "a.d.d": pending,
-      "b.d.d": { ...pending, conflict: { value: "9" } },
+      "b.d.d": { ...pending, ...trouble },
     },
   };
   expect(

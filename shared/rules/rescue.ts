@@ -1,6 +1,6 @@
 import type { DataValueRow, Registration } from "../models/data-exchange";
-import type { EventRecord } from "../models/event";
-import type { Place, Sheet } from "../models/sheet";
+import type { EventRecord, PendingEvent } from "../models/event";
+import type { PendingValue, Place, Sheet } from "../models/sheet";
 import { formAt, splitCellKey } from "./sheet";
 
 /** Unsent work as DHIS2 import files, for a phone that cannot sync. */
@@ -14,12 +14,21 @@ export interface RescueFile {
   body: object;
 }
 
+function isDisputed(pending: PendingValue | PendingEvent): boolean {
+  const isIncomplete = "needs" in pending && Boolean(pending.needs?.length);
+  return (
+    isIncomplete ||
+    Boolean(pending.conflict) ||
+    pending.failure?.kind === "refused"
+  );
+}
+
 function valueRows(
   [place, sheet]: [Place, Sheet],
   disputed: boolean,
 ): DataValueRow[] {
   return Object.entries(sheet.pending)
-    .filter(([, { conflict }]) => Boolean(conflict) === disputed)
+    .filter(([, pending]) => isDisputed(pending) === disputed)
     .map(([key, { base }]) => {
       const { element, combo, attribute } = splitCellKey(key);
       const value = sheet.values[key];
@@ -68,6 +77,7 @@ function eventRow(event: EventRecord): object {
     attributeOptionCombo: event.attribute,
     occurredAt: event.date,
     status: event.status,
+    completedAt: event.completion?.at,
     // An answer that is only left out would stay on the server.
     dataValues: [...elements].map((id) => ({
       dataElement: id,
@@ -76,7 +86,10 @@ function eventRow(event: EventRecord): object {
   };
 }
 
-/** Changes that someone else's edit disputes get files of their own: an import overwrites. */
+/**
+ * Changes that are in conflict, or that the server refuses, get files of their own: an import
+ * overwrites without asking, and one bad row can fail a whole file.
+ */
 export function rescueFiles(
   sheets: [Place, Sheet][],
   events: EventRecord[],
@@ -94,9 +107,7 @@ export function rescueFiles(
     sheets.flatMap((each) => valueRows(each, disputed));
   const unsentEvents = (disputed: boolean): object[] =>
     events
-      .filter(
-        ({ pending }) => pending && Boolean(pending.conflict) === disputed,
-      )
+      .filter(({ pending }) => pending && isDisputed(pending) === disputed)
       .map(eventRow);
   return [
     file("values", "dataValues", values(false)),

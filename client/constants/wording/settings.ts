@@ -41,8 +41,8 @@ export const settings = {
     values: "Values",
     completeness: "Completeness",
     events: "Events",
-    disputedValues: "Conflicting values",
-    disputedEvents: "Conflicting events",
+    disputedValues: "Values to review",
+    disputedEvents: "Events to review",
   } satisfies Record<RescueKind, string>,
   items: (count: number): string => plural(count, "item"),
 };
