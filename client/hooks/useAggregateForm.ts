@@ -31,7 +31,7 @@ import { cellView, describePlace, formBadges } from "@/lib/views/form-views";
 import type { CellView } from "@/constants/cell-view";
 import type { StatusLook } from "@/constants/statuses";
 
-import { type FieldEntry, useFieldEntry } from "./useFieldEntry";
+import { type FieldEntry, leaveFields, useFieldEntry } from "./useFieldEntry";
 import { useRecord, useSession, useToday } from "./useSession";
 import { useSheets } from "./useSheets";
 
@@ -170,12 +170,12 @@ export function useAggregateForm(form: FormRef, startCell?: string): FormState {
       return total === null ? null : formatNumber(total);
     },
     latest: async () =>
-      (await autosave.flush()) ? store.sheets.read(name) : null,
+      (await leaveFields(autosave)) ? store.sheets.read(name) : null,
     jumpTo(cell) {
       turnTo(pageOf(cell));
       focus(cell);
     },
-    sync: () => inBackground(autosave.flush().then(syncAll)),
+    sync: () => inBackground(leaveFields(autosave).then(syncAll)),
     download: () =>
       inBackground(fetchRange(session, [form.unit], [dataSet], period.start)),
   };

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { AppState } from "react-native";
+import { AppState, Keyboard } from "react-native";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useStore } from "zustand";
 
@@ -41,6 +41,12 @@ class Inputs {
   };
 }
 
+/** Commits all typed text and leaves its field, which from then on shows what is stored. */
+export function leaveFields(autosave: Autosave): Promise<boolean> {
+  Keyboard.dismiss();
+  return autosave.flush();
+}
+
 export interface FieldEntry {
   autosave: Autosave;
   unsaved: Record<string, Unsaved>;
@@ -63,7 +69,7 @@ export function useFieldEntry(writer: FieldWriter): FieldEntry {
 
   useEffect(() => {
     const watch = AppState.addEventListener("change", (state) => {
-      if (state !== "active") void autosave.flush();
+      if (state !== "active") void leaveFields(autosave);
     });
     return () => {
       watch.remove();

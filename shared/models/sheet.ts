@@ -51,6 +51,8 @@ export interface Draft {
   dataSet: string;
   /** The value that the field showed when the typing began. */
   over: string | null;
+  /** The day it was found invalid. It is judged as of then, so a future date never turns valid. */
+  refusedOn?: string;
 }
 
 export interface PendingCompletion {

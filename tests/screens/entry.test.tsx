@@ -15,6 +15,7 @@ import {
   screen,
   see,
   setOnline,
+  setToday,
   signIn,
   syncAll,
   type,
@@ -176,4 +177,16 @@ test("unsent work survives a wiped database", async () => {
   await see("1 unsynced");
   await syncAll();
   expect(await held(server, "202603")).toEqual({ Admissions1: "8" });
+});
+
+test("a date refused for being in the future never becomes a value by waiting", async () => {
+  await openForm("Outpatients", "March 2026");
+  await enter("Last audit", "2026-04-20");
+  await see("The date cannot be in the future.");
+  await restart(() => setToday("2026-04-25"));
+  await see("0 unsynced");
+  await openForm("Outpatients", "March 2026");
+  await see("The date cannot be in the future.");
+  await press("Complete");
+  await see("Fix 1 problem to complete");
 });

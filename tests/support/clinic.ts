@@ -113,6 +113,7 @@ export const clinic = {
       categoryCombo: ref("SexCombo001"),
     }),
     element("Postnatal01", "Postnatal visits", "INTEGER"),
+    element("LastAudit01", "Last audit", "DATE"),
     element("NetsGiven01", "Nets given", "INTEGER"),
     ...drugs,
   ],
@@ -122,6 +123,7 @@ export const clinic = {
       "Referrals01",
       "WaterUsed01",
       "Visits00001",
+      "LastAudit01",
     ]),
     dataSet(
       "Maternity01",

@@ -21,8 +21,16 @@ function commitText(
   const reading =
     element &&
     readInput(fieldOf(session.catalog, element), typing.text, todayOf(session));
-  if (!reading || reading.problem)
-    return keepDraft(sheet, key, { ...typing, dataSet });
+  if (!reading || reading.problem) {
+    const { over } = sheet.drafts[key] ?? typing;
+    const draft = {
+      text: typing.text,
+      over,
+      dataSet,
+      refusedOn: todayOf(session),
+    };
+    return { ...sheet, drafts: { ...sheet.drafts, [key]: draft } };
+  }
   return enterValue(sheet, key, {
     value: reading.value,
     dataSet,
@@ -57,7 +65,9 @@ export function cellWriter(
 export async function adoptFormDrafts(session: Session): Promise<void> {
   const { sheets } = session.store;
   for (const name of sheets.unsettled.keys()) {
-    const drafts = Object.entries(sheets.peek(name)?.drafts ?? {});
+    const drafts = Object.entries(sheets.peek(name)?.drafts ?? {}).filter(
+      ([, { refusedOn }]) => !refusedOn,
+    );
     if (drafts.length === 0) continue;
     await sheets.update(name, (sheet) =>
       drafts.reduce(

@@ -67,9 +67,15 @@ export async function signOut(): Promise<void> {
   const { session } = useSessionState.getState();
   if (!session) return;
   const { id } = session.account;
-  await rememberNames(session);
-  await passwordKeeper.erase(id);
-  await currentDevice().records.set(LAST_ACCOUNT, { id, signedIn: false });
-  await endSession();
-  useSessionState.setState({ session: null, trouble: null });
+  try {
+    await Promise.all([
+      passwordKeeper.erase(id),
+      currentDevice().records.set(LAST_ACCOUNT, { id, signedIn: false }),
+      rememberNames(session),
+    ]);
+  } finally {
+    // Even on a full disk, the next person must not find this account open.
+    await endSession();
+    useSessionState.setState({ session: null, trouble: null });
+  }
 }

@@ -21,7 +21,7 @@ import { checkOffline, findAccount } from "./offline-sign-in";
 import { checkOnline } from "./online-sign-in";
 import { beginSession, openStoreOf } from "./session";
 import { downloadOnly } from "./sync";
-import { dismissTrouble, inBackground } from "./trouble";
+import { dismissTrouble, inBackground, reportTrouble } from "./trouble";
 
 export interface SignInForm {
   server: string;
@@ -122,12 +122,15 @@ export async function signIn(
       credentials,
       onProgress,
     );
-    await passwordKeeper.set(account.id, form.password);
-    await currentDevice().records.set(LAST_ACCOUNT, {
-      id: account.id,
-      signedIn: true,
-    });
     dismissTrouble();
+    // A full disk must not keep the user from their data. They then sign in again after a restart.
+    await Promise.all([
+      passwordKeeper.set(account.id, form.password),
+      currentDevice().records.set(LAST_ACCOUNT, {
+        id: account.id,
+        signedIn: true,
+      }),
+    ]).catch(reportTrouble);
     await beginSession(account, store, setup);
     if (online) inBackground(downloadOnly());
     return {};

@@ -47,8 +47,11 @@ const showProgress = (progress: SyncProgress | null): void =>
   useSyncState.setState({ progress });
 
 function holdForPassword(wish: Wish, password: "refused" | "missing"): void {
-  heldForPassword = wish;
-  useSyncState.setState({ password, askingPassword: !wish.quiet });
+  heldForPassword = merge(heldForPassword, wish);
+  useSyncState.setState(({ askingPassword }) => ({
+    password,
+    askingPassword: askingPassword || !wish.quiet,
+  }));
 }
 
 async function renewMetadata(

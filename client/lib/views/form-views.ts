@@ -87,7 +87,7 @@ export function cellView(
 
   if (unsaved) return failed(words.notSaved);
   if (draft) {
-    const { problem } = readInput(field, draft.text, today);
+    const { problem } = readInput(field, draft.text, draft.refusedOn ?? today);
     if (!problem) return { key, text };
     const kept =
       value === undefined ? "" : ` ${words.keptValue(showValue(field, value))}`;
