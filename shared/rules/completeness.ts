@@ -1,6 +1,7 @@
 import type { OrgUnit } from "../models/form-metadata";
 import type { Completion, Sheet } from "../models/sheet";
 import type { Catalog, PeriodicDataSet } from "./catalog";
+import { perObject } from "./collections";
 import { appliesTo, type OptionCombo, optionCombosOf } from "./combos";
 import { type Day, shiftDays } from "./days";
 import type { ReportMetric } from "./formula";
@@ -10,9 +11,13 @@ import { formKey } from "./sheet";
 
 /** Which reports are expected, and how many of them came, and came on time. */
 
+const deadlines = perObject(({ timelyDays }: PeriodicDataSet) =>
+  perObject(({ end }: Period) => shiftDays(end, Math.floor(timelyDays))),
+);
+
 /** The last day on which a completion is on time. Being late locks nothing. */
 export function deadlineOf(dataSet: PeriodicDataSet, period: Period): Day {
-  return shiftDays(period.end, Math.floor(dataSet.timelyDays));
+  return deadlines(dataSet)(period);
 }
 
 /** A completion whose day is not known does not count as on time. */

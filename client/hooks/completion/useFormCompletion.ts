@@ -1,78 +1,51 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
-import type { Sheet } from "@shared/models/sheet";
-import type { Day } from "@shared/rules/days";
-import { cellKey, formStatus } from "@shared/rules/sheet";
-import { readInput } from "@shared/rules/typed-input";
+import { formStatus } from "@shared/rules/sheet";
 
 import type { OpenForm } from "@/hooks/useAggregateForm";
-import { useSession, useToday } from "@/hooks/useSession";
-import { setCompleted } from "@/lib/actions/form-entry";
+import { useSession } from "@/hooks/useSession";
 import { inBackground } from "@/lib/actions/trouble";
-import { wording } from "@/constants/wording";
-
-interface Issue {
-  title: string;
-  detail: string;
-  blocks: boolean;
-  field?: string;
-}
+import { type FormIssue, formIssues } from "@/lib/completeness/form-issues";
+import { completeForm, reopenForm } from "@/lib/completeness/signing";
 
 interface FormCompletion {
   /** Set while the sheet is open. */
-  issues: Issue[] | null;
+  issues: FormIssue[] | null;
   request(): void;
   completeAnyway(): void;
   uncomplete(): void;
   close(): void;
 }
 
-function issuesOf(
-  { layout, form, dataSet }: OpenForm,
-  sheet: Sheet,
-  today: Day,
-): Issue[] {
-  return [...layout.inputs].flatMap(([operand, { cell, field }]) => {
-    const key = cellKey(operand, form.attribute);
-    const { problem } = readInput(field, sheet.drafts[key]?.text ?? "", today);
-    const issue = { title: cell.name, field: key };
-    if (problem)
-      return { ...issue, detail: wording.valueProblems[problem], blocks: true };
-    const missing = cell.compulsory && sheet.values[key] === undefined;
-    return missing
-      ? {
-          ...issue,
-          detail: wording.completion.missing,
-          blocks: dataSet.compulsoryFieldsCompleteOnly,
-        }
-      : [];
-  });
-}
-
 export function useFormCompletion(open: OpenForm): FormCompletion {
   const session = useSession();
-  const today = useToday();
-  const [issues, setIssues] = useState<Issue[] | null>(null);
+  const { dataSet, form, layout } = open;
+  const [issues, setIssues] = useState<FormIssue[] | null>(null);
+  const turn = useRef<Promise<void>>(Promise.resolve());
+
+  /** Hurried taps are dealt with one after another, and a repeat then finds nothing to do. */
+  function inTurn(work: () => Promise<void>): void {
+    turn.current = turn.current.then(work, work);
+    inBackground(turn.current);
+  }
 
   async function request(): Promise<void> {
     const sheet = await open.latest();
     if (!sheet) return;
-    const found = issuesOf(open, sheet, today);
-    if (
-      found.length > 0 ||
-      formStatus(sheet, open.form, open.layout).work === "empty"
-    )
-      setIssues(found);
-    else await setCompleted(session, open.form, true);
+    const { work } = formStatus(sheet, form, layout);
+    if (work === "complete") return;
+    const found = formIssues(session, { dataSet, form, sheet });
+    if (found.length > 0 || work === "empty") setIssues(found);
+    else await completeForm(session, form, layout);
   }
   return {
     issues,
-    request: () => inBackground(request()),
+    request: () => inTurn(request),
     completeAnyway() {
       setIssues(null);
-      inBackground(setCompleted(session, open.form, true));
+      inTurn(() => completeForm(session, form, layout));
     },
-    uncomplete: () => inBackground(setCompleted(session, open.form, false)),
+    uncomplete: () => inTurn(() => reopenForm(session, form, layout)),
     close: () => setIssues(null),
   };
 }
