@@ -27,7 +27,7 @@ const dashboards = {
 
 const visualizations = {
   fields:
-    "id,displayName,type,columnDimensions,rowDimensions,filterDimensions,aggregationType,cumulativeValues,percentStackedValues,categoryDimensions,categoryOptionGroupSetDimensions,organisationUnitGroupSetDimensions,dataElementGroupSetDimensions,dataDimensionItems[dataDimensionItemType,reportingRate[id,dimensionItem],dataElement[id],indicator[id],dataElementOperand[dataElement[id],categoryOptionCombo[id]]],rawPeriods,relativePeriods,periods,organisationUnits[id],userOrganisationUnit",
+    "id,displayName,type,columnDimensions,rowDimensions,filterDimensions,aggregationType,cumulativeValues,percentStackedValues,categoryDimensions,categoryOptionGroupSetDimensions,organisationUnitGroupSetDimensions,dataElementGroupSetDimensions,dataDimensionItems[dataDimensionItemType,reportingRate[id,dimensionItem],dataElement[id],indicator[id],dataElementOperand[dataElement[id],categoryOptionCombo[id]]],rawPeriods,relativePeriods,periods,organisationUnits[id],organisationUnitLevels,itemOrganisationUnitGroups[id],userOrganisationUnit,userOrganisationUnitChildren,userOrganisationUnitGrandChildren",
   schema: z.object({
     ...named,
     type: z.string().default("PIVOT_TABLE"),
@@ -66,7 +66,11 @@ const visualizations = {
     relativePeriods: z.record(z.string(), z.unknown()).default({}),
     periods: refs,
     organisationUnits: refs,
+    organisationUnitLevels: z.array(z.number()).default([]),
+    itemOrganisationUnitGroups: present,
     userOrganisationUnit: flag,
+    userOrganisationUnitChildren: flag,
+    userOrganisationUnitGrandChildren: flag,
   }),
 };
 
