@@ -63,7 +63,7 @@ export function Chart({
   );
   const step = Math.max((width - AXIS) / columns.length, narrowest);
   const labelWidth = overUnits ? step : Math.max(step, PERIOD_LABEL);
-  const every = Math.ceil(labelWidth / step);
+  const every = labelWidth > step ? Math.ceil((labelWidth + 8) / step) : 1;
   return (
     <>
       <View

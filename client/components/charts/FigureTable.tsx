@@ -56,10 +56,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.xs,
+    gap: 6,
     paddingVertical: space.xs,
   },
   ruled: { borderTopWidth: 1 },
-  head: { width: 92, flexGrow: 1 },
-  cell: { width: 66, flexGrow: 1, textAlign: "right" },
+  head: { width: 104, flexGrow: 1 },
+  cell: { width: 60, flexGrow: 1, textAlign: "right" },
 });

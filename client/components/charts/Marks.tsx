@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { BarChart, LineChart } from "react-native-gifted-charts";
 
 import { usePalette } from "@/hooks/presentation/usePalette";
@@ -75,23 +76,26 @@ export function Marks({
     cells.map(({ value }, line) => {
       const { tone, fill } = seriesLook(line);
       return {
-        value: value ?? 0,
+        // A stub tells 0 from a gap.
+        value: value === null ? 0 : Math.max(value, (high * 2) / height),
         spacing: line === lines.length - 1 ? between + 1 : 1,
         frontColor: palette[tone] + fill,
-        barBorderWidth: value ? 1.5 : 0,
+        barBorderWidth: value === null ? 0 : 1.5,
         barBorderColor: palette[tone],
       };
     }),
   );
   return (
-    <BarChart
-      {...frame}
-      data={bars}
-      barWidth={slot - 1}
-      initialSpacing={between / 2}
-      barBorderTopLeftRadius={3}
-      barBorderTopRightRadius={3}
-      disablePress
-    />
+    <View style={{ marginLeft: between / 2 }}>
+      <BarChart
+        {...frame}
+        data={bars}
+        barWidth={slot - 1}
+        initialSpacing={0}
+        barBorderTopLeftRadius={3}
+        barBorderTopRightRadius={3}
+        disablePress
+      />
+    </View>
   );
 }

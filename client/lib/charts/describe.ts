@@ -63,7 +63,7 @@ function shortName(span: Span): string {
     span.type === "Quarterly"
       ? span.id.slice(4)
       : monthName(span.start).slice(0, 3);
-  return `${part} ${span.start.slice(2, 4)}`;
+  return `${part} ${span.start.slice(0, 4)}`;
 }
 
 function decimalsOf(catalog: Catalog, series?: Series): number {

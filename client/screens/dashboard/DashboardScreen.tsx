@@ -11,7 +11,6 @@ import type { Card } from "@shared/models/chart";
 import { ActionButton } from "@/components/ActionButton";
 import { Chip } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
-import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Page } from "@/components/Page";
 import { Spinner } from "@/components/Spinner";
@@ -57,13 +56,6 @@ export default function DashboardScreen({
   return (
     <Page
       title={words.title}
-      action={
-        <IconButton
-          icon="check-square"
-          label={words.completeness}
-          onPress={() => navigation.navigate("Completeness")}
-        />
-      }
       toolbar={<FilterBar filters={filters} onChange={setFilters} />}
     >
       {boards.length > 1 && (
@@ -83,6 +75,12 @@ export default function DashboardScreen({
           ))}
         </ScrollView>
       )}
+      <ActionButton
+        kind="secondary"
+        icon="check-square"
+        label={words.completeness}
+        onPress={() => navigation.navigate("Completeness")}
+      />
       {error && (
         <Notice
           icon="alert-triangle"
