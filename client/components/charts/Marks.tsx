@@ -46,6 +46,7 @@ export function Marks({
     xAxisThickness: 0,
     yAxisExtraHeight: 10,
     disableScroll: true,
+    animationDuration: 0,
   };
   if (asLine) {
     const dataSet = lines.flatMap((_, line) => {
