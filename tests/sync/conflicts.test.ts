@@ -92,8 +92,9 @@ test("someone else's deletion is not taken for our lost one", async () => {
   await phone.sync(loseRequest);
   await phone.enter(CARE, "visits", "15");
   server.enter(CARE, "visits", null);
-  await phone.sync();
-  expect((await visits()).pending.conflict).toMatchObject({ value: null });
+  phone.hardware.wipe();
+  await (await phone.start()).sync();
+  expect((await visits()).pending.conflict).toMatchObject({ by: "web" });
 });
 
 test("the same user's entry on another phone a day later is not taken for our lost one", async () => {

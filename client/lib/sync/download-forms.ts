@@ -90,7 +90,8 @@ async function fill(context: SyncContext, slice: Slice): Promise<void> {
   for (const units of slice.unitGroups) {
     const query = queryOf(slice, units);
     const [rows, listed] = await Promise.all([
-      fetchValues(api, query),
+      // Deleted rows name who deleted them, which tells a conflict from a lost request of ours.
+      fetchValues(api, { ...query, includeDeleted: "true" }),
       fetchCompletions(api, query),
     ]);
     const values = groupBy(rows, sheetName);

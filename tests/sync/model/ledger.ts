@@ -97,7 +97,13 @@ export class Ledger {
   }
 
   async checkPhone(phone: Phone) {
+    const queued = phone.unsent;
     const shown = await shownOn(phone);
+    assert.equal(
+      queued,
+      [...shown.values()].filter(({ unsent }) => unsent).length,
+      "Lost: the queue misses unsent work",
+    );
     for (const [id, saves] of this.saved) {
       const { value, unsent } = shown.get(id) ?? {};
       assert(
