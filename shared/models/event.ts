@@ -48,6 +48,8 @@ export interface EventRecord extends EventContent {
   /** It was deleted on the server: kept, but in no count. */
   removed?: true;
   form?: EventFormState;
+  /** Older versions whose requests were never answered, and could still land until this time. */
+  late?: { versions: EventContent[]; until: string };
   /** Absent once the server has the event as it is here. */
   pending?: PendingEvent;
 }
@@ -56,4 +58,18 @@ export interface EventRecord extends EventContent {
 export interface EventPage {
   edits: number;
   events: EventRecord[];
+}
+
+/** The server's copy of an event. */
+export interface HeldEvent extends Pick<
+  EventRecord,
+  "id" | "program" | "stage" | "completion"
+> {
+  content: EventContent;
+  deleted: boolean;
+  /** Who changed it last, and when, as an ISO timestamp. */
+  by?: string;
+  at?: string;
+  /** What an upload would erase if it were not sent back. */
+  echo: { geometry?: unknown; completedAt?: string };
 }
