@@ -5,6 +5,7 @@ import { digestSheet } from "@shared/rules/aggregation/facts";
 import { seriesFigure } from "@shared/rules/aggregation/series";
 import { belongsTo } from "@shared/rules/aggregation/time";
 import { buildCatalog } from "@shared/rules/catalog";
+import { computeCard } from "@shared/rules/charts/figures";
 import { resolvePeriods } from "@shared/rules/charts/ranges";
 import { periodOf } from "@shared/rules/periods";
 import { EMPTY_SHEET } from "@shared/rules/sheet";
@@ -93,6 +94,67 @@ test("a yearly population serves a month's rate, and a district's rate is a rati
   expect(rate("202601").ratio).toEqual({ numerator: 31, denominator: 3650 });
   expect(rate("202602")).toMatchObject({ value: null, downloaded: "all" });
   expect(rate("202001")).toMatchObject({ value: null, downloaded: "none" });
+});
+
+test("events are counted by day and unit, and an answer that nobody gave is 0", () => {
+  const event = (id, unit, date, result) => ({
+    id,
+    unit: unitId(unit),
+    date,
+    unsent: id === "b",
+    answers: { result },
+  });
+  const facts = {
+    ...factsOf(catalogOf([0, 0]), "2026-04-10", []),
+    events: new Map([
+      [
+        "program",
+        [
+          event("a", 1, "2026-01-31", "POS"),
+          event("b", 2, "2026-01-01", "NEG"),
+          event("c", 1, "2026-02-01", "NEG"),
+        ],
+      ],
+    ]),
+  };
+  const count = (unit, period, code) =>
+    seriesFigure(
+      facts,
+      {
+        kind: "events",
+        id: "program",
+        answer: code && { element: "result", code },
+      },
+      { units: [unitId(unit)], span: periodOf(period) },
+    );
+  expect(count(0, "202601")).toMatchObject({ value: 2, unsent: ["b"] });
+  expect(count(0, "202601", "POS").value).toBe(1);
+  expect(count(1, "202601", "NEG").value).toBe(0);
+  expect(count(0, "202603").value).toBeNull();
+});
+
+test("a cumulative card keeps its gaps, and counts a unit within another once", () => {
+  const row = (period, value) => ({
+    orgUnit: unitId(1),
+    dataElement: "Cases000001",
+    period,
+    value,
+  });
+  const facts = factsOf(catalogOf([0]), "2026-04-10", [
+    row("202601", "4"),
+    row("202603", "5"),
+  ]);
+  const card = {
+    series: [{ kind: "element", id: "Cases000001" }],
+    over: "periods",
+    periods: ["LAST_3_MONTHS"],
+    units: [unitId(0), unitId(1)],
+    splitUnits: false,
+    splitPeriods: true,
+    cumulative: true,
+  };
+  const { rows } = computeCard(facts, card, {}, "2026-04-10");
+  expect(rows.map(([{ figure }]) => figure.value)).toEqual([4, null, 9]);
 });
 
 test("a week counts in the one month that holds most of it", () => {

@@ -8,7 +8,7 @@ export interface SeriesLook {
   dashes?: number[];
 }
 
-const TONES: Tone[] = ["accent", "complete", "synced", "sms", "error"];
+const TONES: Tone[] = ["accent", "synced", "sms", "error", "complete"];
 const PATTERNS = [
   { fill: "FF" },
   { fill: "00", dashes: [7, 4] },
