@@ -83,6 +83,43 @@ test("imports a data file saved by Notepad, and exports it with no live formula"
   );
 });
 
+test("imports events whole or not at all, and exports a row for each", async () => {
+  const event = {
+    event: "event000001",
+    program: "malaria0001",
+    programStage: "malariaStg1",
+    orgUnit: FORM.orgUnit,
+    occurredAt: "2026-02-03",
+    dataValues: [{ dataElement: "result00001", value: "POS" }],
+  };
+  const bad = {
+    ...event,
+    event: "event000002",
+    dataValues: [{ dataElement: "result00001", value: "MAYBE" }],
+  };
+  expect(await importText(JSON.stringify({ events: [event, bad] }))).toEqual(
+    failure("event event000002"),
+  );
+  expect(
+    (await importText(JSON.stringify({ events: [event] }))).output,
+  ).toContain("Events: 1 new");
+  await admin(
+    "export-events",
+    "Malaria test",
+    "--out",
+    "out.csv",
+    "--from",
+    "2026-02-03",
+    "--to",
+    "2026-02-03",
+  );
+  expect(exported().split("\r\n")).toEqual([
+    "\uFEFFEvent,Date,Unit,Unit id,Attribute,Status,Age in years,Test result",
+    "event000001,2026-02-03,Bridge Clinic,clinic00001,default,ACTIVE,,POS",
+    "",
+  ]);
+});
+
 test("changes nothing if any part of a data file is bad", async () => {
   const dataValues = [{ dataElement: "referrals01", value: 3 }];
   expect(
