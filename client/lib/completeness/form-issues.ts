@@ -47,7 +47,8 @@ function cellIssues(
       detail,
       blocks,
     });
-    const { problem } = readInput(field, sheet.drafts[key]?.text ?? "", today);
+    const { text = "", refusedOn = today } = sheet.drafts[key] ?? {};
+    const { problem } = readInput(field, text, refusedOn);
     if (problem) return issue(wording.valueProblems[problem], true);
     const value = sheet.values[key];
     const strict = dataSet.compulsoryFieldsCompleteOnly;

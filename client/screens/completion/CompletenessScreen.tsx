@@ -73,6 +73,14 @@ function Nothing({ view }: { view: Completeness }): ReactElement {
       />
     );
   if (!view.rows) return <Spinner />;
+  if (view.lacksDownload)
+    return (
+      <EmptyState
+        icon="download-cloud"
+        title={words.unknown}
+        body={words.unknownBody}
+      />
+    );
   return view.filter.missingOnly ? (
     <EmptyState
       icon="check-circle"
