@@ -198,3 +198,52 @@ test("histories of edits and faults end with the last answers on the server", as
     { seed: 1, numRuns: 30 },
   );
 });
+
+test("a completed event is reopened where the stage blocks changes, and keeps its geometry", async () => {
+  const phone = await fresh();
+  const id = await phone.add(
+    { [NAME]: "A", evMembers01: "2", evHasNets01: "false" },
+    { status: "COMPLETED" },
+  );
+  await phone.sync();
+  await phone.edit(id, { [NAME]: "B", evMembers01: "2", evHasNets01: "false" });
+  const geometry = { type: "Point", coordinates: [1, 2] };
+  const taken = [];
+  await phone.sync(async (request, deliver) => {
+    if (request.method === "GET") {
+      const reply = await deliver();
+      return { ...reply, body: { ...(reply.body as object), geometry } };
+    }
+    const [event] = request.body["events"];
+    if (event.status === "COMPLETED" && taken.length === 0) {
+      const errorReports = [
+        { uid: id, errorCode: "E1326", message: "Reopen it" },
+      ];
+      return {
+        status: 409,
+        body: {
+          status: "ERROR",
+          stats: { ignored: 1 },
+          validationReport: { errorReports },
+        },
+      };
+    }
+    taken.push(event);
+    return {
+      status: 200,
+      body: {
+        status: "OK",
+        stats: { ignored: 0 },
+        bundleReport: {
+          typeReportMap: { EVENT: { objectReports: [{ uid: id }] } },
+        },
+      },
+    };
+  });
+  expect(taken).toMatchObject([
+    { status: "ACTIVE", geometry },
+    { status: "COMPLETED", geometry },
+  ]);
+  expect(taken[1].dataValues).toContainEqual({ dataElement: NAME, value: "B" });
+  expect(phone.unsent()).toBe(0);
+});
