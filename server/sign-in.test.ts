@@ -61,3 +61,11 @@ test("leaves imports and the list of users to an administrator", async () => {
     JSON.stringify((await clinic.admin("GET", "users")).body),
   ).not.toContain("scrypt");
 });
+
+test("does not let the real user's requests reset a guesser's count", async () => {
+  for (let guess = 0; guess < 10; guess += 1) {
+    expect(await signIn("nurse", "pässword: 1")).toBe("nurse");
+    await signIn("nurse", `wrong ${guess}`);
+  }
+  expect(await signIn("nurse", "one more")).toBe("Account locked");
+});

@@ -94,6 +94,18 @@ export async function importRegistrations(
       refused += 1;
       continue;
     }
+    // As in DHIS2, a locked form can still be completed. Reopening it is refused here as on DELETE.
+    const closed =
+      !row.completed && checkOpen(caller, form.dataSet, form.period, today);
+    if (closed) {
+      conflicts.push({
+        object: closed.object,
+        value: closed.value,
+        indexes: [],
+      });
+      refused += 1;
+      continue;
+    }
     const missing = caller.isAdmin ? [] : await missingOperands(backend, form);
     conflicts.push(...missing);
     if (missing.length > 0 && form.dataSet.compulsoryFieldsCompleteOnly) {

@@ -46,6 +46,7 @@ export function createSignIn(
       .update(JSON.stringify([login, user?.passwordHash, password]))
       .digest("hex");
     let check = checks.get(fingerprint);
+    const isFirstCheck = !check;
     if (!check) {
       // Counted before the answer is known, so that guesses sent together are limited too.
       failures.delete(source);
@@ -60,7 +61,9 @@ export function createSignIn(
       checks.delete(fingerprint);
       throw new Refusal(401, "Unauthorized");
     }
-    failures.delete(source);
+    // Only this attempt is forgiven: the real user's requests must not reset a guesser's count.
+    const counted = isFirstCheck && failures.get(source);
+    if (counted) counted.count -= 1;
     if (user.disabled) throw new Refusal(401, "Account disabled");
     return callerFor(registry, user);
   };

@@ -34,9 +34,6 @@ beforeEach(async () => {
   await enterElsewhere(server, "202603", admissions("10"));
 });
 
-// The chart library fades its labels in for half a second, and does not stop when unmounted.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 1500)));
-
 test("check 9: three months of values give three bars, and tapping one shows its value", async () => {
   await signIn("amina");
   setOnline(false);

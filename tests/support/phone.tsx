@@ -90,6 +90,9 @@ afterEach(async () => {
   });
 });
 
+// The charts' animation timers outlive their screen.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 1500)));
+
 export function setOnline(connected) {
   device.connected = connected;
   act(() =>
