@@ -111,6 +111,17 @@ describe.each(["2.42", "2.43"] as const)("downloading from %s", (dialect) => {
     expect(removed).toEqual({ [keyOf("visits")]: "8" });
   });
 
+  test("a completion taken in just before a kill still goes when the form is reopened", async () => {
+    await phone.sync();
+    await phone.sync();
+    server.sign(CARE, true);
+    phone.store.sheets.subscribe(() => (phone.hardware.killed = true));
+    await expect(phone.sync()).rejects.toThrow("killed");
+    server.sign(CARE, false);
+    await (await phone.start()).sync();
+    expect((await phone.sheet(CARE)).completions).toEqual({});
+  });
+
   test("unsent work is never touched", async () => {
     await phone.enter(CARE, "visits", "12");
     await phone.enter(CARE, "births", "2");

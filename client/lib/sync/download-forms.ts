@@ -78,6 +78,11 @@ async function mergeInto(
   await unlessDamaged(() => store.sheets.update(name, merge));
 }
 
+/** Goes before any change to completions: the server's list can return to the one with this tag. */
+function forgetTag(context: SyncContext, { area }: Slice): Promise<void> {
+  return updateArea(context, area, (known) => ({ ...known, etag: undefined }));
+}
+
 /** Downloads a slice whole, so a cell that the answer lacks was removed on the server. */
 async function fill(context: SyncContext, slice: Slice): Promise<void> {
   const { api, store } = context;
@@ -87,6 +92,7 @@ async function fill(context: SyncContext, slice: Slice): Promise<void> {
       each.dataSetElements.map(({ dataElement }) => dataElement),
     ),
   );
+  await forgetTag(context, slice);
   for (const units of slice.unitGroups) {
     const query = queryOf(slice, units);
     const [rows, listed] = await Promise.all([
@@ -136,6 +142,7 @@ async function catchUpCompletions(
   const { units, etag } = slice.area;
   const listed = await fetchCompletions(api, queryOf(slice, units), etag);
   if (!listed) return etag;
+  await forgetTag(context, slice);
 
   const theirs = groupBy(listed.held, sheetName);
   const ours = new Map<string, Sheet["completions"]>();
