@@ -2,7 +2,8 @@ import axios from "axios";
 
 import { webMessageSchema } from "@shared/models/data-exchange";
 
-import { Interruption, TIMEOUT_MS } from "./faults";
+import { withDeadline } from "./deadline";
+import { Interruption } from "./faults";
 import type { ApiRequest, ServerApi } from "./server-api";
 
 export interface Credentials {
@@ -29,14 +30,12 @@ function queryString(query: ApiRequest["query"] = {}): string {
 
 export function createHttpApi(
   { baseUrl, username, password }: Credentials,
-  signal?: AbortSignal,
+  stop?: AbortSignal,
 ): ServerApi {
   const client = axios.create({
     adapter: "fetch",
     env: { fetch: strictFetch },
     baseURL: `${baseUrl}/api/`,
-    timeout: TIMEOUT_MS,
-    signal,
     validateStatus: null,
     withXSRFToken: false,
     headers: {
@@ -50,14 +49,11 @@ export function createHttpApi(
     async request({ method, path, query, body, ifNoneMatch }) {
       const url = path + queryString(query);
       const headers = ifNoneMatch ? { "If-None-Match": ifNoneMatch } : {};
-      const reply = await client
-        .request<unknown>({ method, url, data: body, headers })
-        .catch((error: unknown) => {
-          if (signal?.aborted) throw new Interruption("cancelled");
-          const timedOut =
-            axios.isAxiosError(error) && error.code === "ETIMEDOUT";
-          throw new Interruption(timedOut ? "timeout" : "unreachable");
-        });
+      const reply = await withDeadline(
+        (signal) =>
+          client.request<unknown>({ method, url, data: body, headers, signal }),
+        stop,
+      );
       if (reply.status === 401) {
         throw new Interruption(
           "unauthorized",
