@@ -83,6 +83,7 @@ test("check 7: complete, then uncomplete, offline leaves no registration", async
   await press("Complete");
   await button("Uncomplete");
   expect(await field("Admissions")).toBeDisabled();
+  await see(/^Completed by amina on 10 Apr 2026/);
   await press("Uncomplete");
   await button("Complete");
   expect(await field("Admissions")).toBeEnabled();

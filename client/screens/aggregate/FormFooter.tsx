@@ -7,6 +7,7 @@ import { CompletionSheet } from "@/components/completion/CompletionSheet";
 import { Pager } from "@/components/form/Pager";
 import { Label } from "@/components/Label";
 import { useFormCompletion } from "@/hooks/completion/useFormCompletion";
+import { useJustChanged } from "@/hooks/presentation/useJustChanged";
 import type { OpenForm } from "@/hooks/useAggregateForm";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { SendBySms } from "@/screens/sms/SendBySms";
@@ -51,7 +52,7 @@ export function FormFooter({ open }: { open: OpenForm }): ReactElement {
   const completion = useFormCompletion(open);
   const [syncAsked, setSyncAsked] = useState(false);
   const [unsaved] = Object.values(open.entry.unsaved);
-  const closed = open.access.state !== "open";
+  const closed = useJustChanged(open.completed) || open.access.state !== "open";
   const { length: pages } = open.layout.pages;
   return (
     <>

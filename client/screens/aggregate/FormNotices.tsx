@@ -8,6 +8,7 @@ import { ActionButton } from "@/components/ActionButton";
 import { Notice } from "@/components/Notice";
 import { useOnline } from "@/hooks/presentation/useOnline";
 import type { OpenForm } from "@/hooks/useAggregateForm";
+import { LateNotice } from "@/screens/completion/LateNotice";
 import { ClockNotice } from "@/screens/home/ClockNotice";
 import { STATUSES } from "@/constants/statuses";
 import { wording } from "@/constants/wording";
@@ -45,6 +46,7 @@ export function FormNotices({ open }: { open: OpenForm }): ReactElement {
   return (
     <>
       <ClockNotice />
+      <LateNotice open={open} />
       {closed && <Notice icon="lock" tone="warning" {...closed} />}
       {completion?.completed && (
         <Notice
