@@ -77,6 +77,8 @@ test("late is not locked: the form is marked late on Home, and opens for editing
     setup({ periodType: "Quarterly", timelyDays: 7, expiryDays: 0 }),
   );
   await press("January – March 2026, Outpatients, Late by 13 days");
+  await field("Admissions");
+  await see("Late by 13 days");
   await enter("Admissions", "3");
   await press("Complete");
   await button("Uncomplete");
