@@ -1,19 +1,83 @@
 import { fireEvent } from "@testing-library/react-native";
 
 import { clinic } from "../support/clinic";
-import { enter, field, freshInstall, goHome, pause, press, restart, screen, see, signIn, type } from "../support/phone";
+import {
+  enter,
+  field,
+  freshInstall,
+  goHome,
+  pause,
+  press,
+  restart,
+  screen,
+  see,
+  signIn,
+  type,
+} from "../support/phone";
 
 const program = { id: "Register001" };
-const element = (id, name, valueType) => ({ id, name, shortName: name, valueType, domainType: "TRACKER" });
-const elements = [element("PatientName", "Name", "TEXT"), element("PatientMale", "Male", "BOOLEAN"), element("PregnantFor", "Weeks pregnant", "INTEGER")];
-const rule = (id, name, condition) => ({ id, name, condition, program, programRuleActions: [{ id: `A${id.slice(1)}` }] });
+const element = (id, name, valueType) => ({
+  id,
+  name,
+  shortName: name,
+  valueType,
+  domainType: "TRACKER",
+});
+const elements = [
+  element("PatientName", "Name", "TEXT"),
+  element("PatientMale", "Male", "BOOLEAN"),
+  element("PregnantFor", "Weeks pregnant", "INTEGER"),
+];
+const rule = (id, name, condition) => ({
+  id,
+  name,
+  condition,
+  program,
+  programRuleActions: [{ id: `A${id.slice(1)}` }],
+});
 const register = {
   dataElements: elements,
-  programs: [{ ...program, name: "Register", programType: "WITHOUT_REGISTRATION", organisationUnits: clinic.organisationUnits.map(({ id }) => ({ id })), programStages: [{ id: "RegisterSt1" }] }],
-  programStages: [{ id: "RegisterSt1", name: "Visit", program, programStageDataElements: elements.map(({ id }, at) => ({ id: `StageField${at}`, sortOrder: at, compulsory: at === 0, dataElement: { id } })) }],
-  programRuleVariables: [{ id: "VariableOne", name: "male", program, programRuleVariableSourceType: "DATAELEMENT_CURRENT_EVENT", dataElement: { id: "PatientMale" } }],
-  programRules: [rule("RuleNumber1", "Men", "#{male}"), rule("RuleNumber2", "Odd rule", "d2:unknown(1)")],
-  programRuleActions: [1, 2].map((number) => ({ id: `AuleNumber${number}`, programRule: { id: `RuleNumber${number}` }, programRuleActionType: "HIDEFIELD", dataElement: { id: "PregnantFor" } })),
+  programs: [
+    {
+      ...program,
+      name: "Register",
+      programType: "WITHOUT_REGISTRATION",
+      organisationUnits: clinic.organisationUnits.map(({ id }) => ({ id })),
+      programStages: [{ id: "RegisterSt1" }],
+    },
+  ],
+  programStages: [
+    {
+      id: "RegisterSt1",
+      name: "Visit",
+      program,
+      programStageDataElements: elements.map(({ id }, at) => ({
+        id: `StageField${at}`,
+        sortOrder: at,
+        compulsory: at === 0,
+        dataElement: { id },
+      })),
+    },
+  ],
+  programRuleVariables: [
+    {
+      id: "VariableOne",
+      name: "male",
+      program,
+      programRuleVariableSourceType: "DATAELEMENT_CURRENT_EVENT",
+      dataElement: { id: "PatientMale" },
+    },
+  ],
+  programRules: [
+    rule("RuleNumber1", "Men", "#{male}"),
+    rule("RuleNumber2", "Odd rule", "d2:unknown(1)"),
+  ],
+  programRuleActions: [1, 2].map((number) => ({
+    id: `AuleNumber${number}`,
+    programRule: { id: `RuleNumber${number}` },
+    programRuleActionType: "HIDEFIELD",
+    dataElement: { id: "PregnantFor" },
+  })),
 };
 
 async function openList() {

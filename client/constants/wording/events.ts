@@ -4,7 +4,8 @@ import { plural } from "./plural";
 
 export const events = {
   title: "Events",
-  counts: (open: number, completed: number, unsent: number): string => `${open} open · ${completed} completed · ${unsent} unsent`,
+  counts: (open: number, completed: number, unsent: number): string =>
+    `${open} open · ${completed} completed · ${unsent} unsent`,
   count: (count: number): string => plural(count, "event"),
   add: "New event",
   none: "No events yet",
@@ -27,7 +28,8 @@ export const events = {
   required: (label: string): string => `${label} *`,
   assigned: "Filled in automatically.",
   needsFile: "This form needs a file",
-  needsFileHelp: "Files and photos are not yet supported, so its events cannot be completed here.",
+  needsFileHelp:
+    "Files and photos are not yet supported, so its events cannot be completed here.",
   brokenRules: (count: number): string => `${plural(count, "rule")} cannot run`,
   waiting: "Waiting on this phone",
   duplicate: "Possible duplicate",
@@ -46,6 +48,7 @@ export const events = {
     viewOnly: "Your account may see these events, but not change them.",
     expired: "The server no longer takes events of this date.",
     completionExpired: "It was completed too long ago to be reopened.",
-    cannotReopen: "Your account may not reopen an event that the server holds as completed.",
+    cannotReopen:
+      "Your account may not reopen an event that the server holds as completed.",
   } satisfies Record<EventLock, string>,
 };

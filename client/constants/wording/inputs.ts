@@ -7,6 +7,11 @@ export const inputs = {
   done: "Done",
   blank: "blank",
   unsupported: "Files and photos are not yet supported",
+  pick: (name: string): string => `Pick ${name}`,
+  years: "Or age in years",
+  inYears: (name: string): string => `${name}, in years`,
+  latitude: "Latitude",
+  longitude: "Longitude",
   hints: {
     DATE: "YYYY-MM-DD",
     AGE: "Birth date, YYYY-MM-DD",

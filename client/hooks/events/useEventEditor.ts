@@ -6,23 +6,38 @@ import { eventFormOf } from "@shared/rules/events/event-form";
 import { unitsReporting } from "@shared/rules/units";
 
 import { useSession } from "@/hooks/useSession";
-import { EventEditor, freshEventId, loadRules } from "@/lib/actions/events/event-editor";
+import {
+  EventEditor,
+  freshEventId,
+  loadRules,
+} from "@/lib/actions/events/event-editor";
 import { type Session, todayOf } from "@/lib/stores/session";
 
 import { type Loaded, useLoaded } from "./useLoaded";
 
 export type { EventEditor };
 
-interface Target { program: string; event?: { page: string; id: string }; unit?: string; date?: string; attribute?: string }
+interface Target {
+  program: string;
+  event?: { page: string; id: string };
+  unit?: string;
+  date?: string;
+  attribute?: string;
+}
 
-async function openEditor(session: Session, target: Target): Promise<EventEditor | null> {
+async function openEditor(
+  session: Session,
+  target: Target,
+): Promise<EventEditor | null> {
   const { catalog, store } = session;
   const form = eventFormOf(catalog, target.program);
   if (!form) return null;
   const rules = await loadRules(form);
   if (target.event) {
     const { page, id } = target.event;
-    const stored = (await store.eventPages.read(page)).events.find((each) => each.id === id);
+    const stored = (await store.eventPages.read(page)).events.find(
+      (each) => each.id === id,
+    );
     return stored ? new EventEditor(session, form, rules, stored, page) : null;
   }
   const units = unitsReporting(catalog, target.program);
@@ -31,8 +46,13 @@ async function openEditor(session: Session, target: Target): Promise<EventEditor
     id: freshEventId(),
     program: target.program,
     stage: form.stage.id,
-    unit: units.find(({ id }) => units.length === 1 || id === target.unit)?.id ?? "",
-    attribute: target.attribute ?? (combo?.isDefault ? optionCombosOf(combo)[0]?.id : "") ?? "",
+    unit:
+      units.find(({ id }) => units.length === 1 || id === target.unit)?.id ??
+      "",
+    attribute:
+      target.attribute ??
+      (combo?.isDefault ? optionCombosOf(combo)[0]?.id : "") ??
+      "",
     date: target.date ?? todayOf(session),
     status: "ACTIVE",
     values: {},
@@ -43,5 +63,7 @@ async function openEditor(session: Session, target: Target): Promise<EventEditor
 /** The value is `null` when the event or its program is gone. A metadata refresh does not reopen the form. */
 export function useEventEditor(target: Target): Loaded<EventEditor | null> {
   const [opened] = useState({ session: useSession(), target });
-  return useLoaded(useCallback(() => openEditor(opened.session, opened.target), [opened]));
+  return useLoaded(
+    useCallback(() => openEditor(opened.session, opened.target), [opened]),
+  );
 }

@@ -14,7 +14,10 @@ import type { EventEditor } from "@/lib/actions/events/event-editor";
 import { type EventIssue, issuesOf } from "@/lib/actions/events/event-issues";
 import { inBackground } from "@/lib/actions/trouble";
 
-type Question = { kind: "complete"; issues: EventIssue[]; another: boolean } | { kind: "delete" } | { kind: "undeletable"; held: "yes" | "maybe" };
+type Question =
+  | { kind: "complete"; issues: EventIssue[]; another: boolean }
+  | { kind: "delete" }
+  | { kind: "undeletable"; held: "yes" | "maybe" };
 
 export interface OpenEvent {
   editor: EventEditor;
@@ -29,7 +32,8 @@ export interface OpenEvent {
   pages: (EventFormPage & { index: number })[];
   page: number;
   entry: FieldEntry;
-  handlers: Pick<FieldEntry["autosave"], "type" | "commit"> & Pick<FieldEntry, "register"> & { next(id: string): void };
+  handlers: Pick<FieldEntry["autosave"], "type" | "commit"> &
+    Pick<FieldEntry, "register"> & { next(id: string): void };
   question: Question | null;
   textOf(field: string): string;
   turnTo(page: number): void;
@@ -44,7 +48,11 @@ export interface OpenEvent {
 /** The second tap of a double tap would land on the button that has replaced the first. */
 const DOUBLE_TAP_MS = 400;
 
-export function useEventForm(editor: EventEditor, startAt: string | undefined, on: { deleted(): void; another(after: EventRecord): void }): OpenEvent {
+export function useEventForm(
+  editor: EventEditor,
+  startAt: string | undefined,
+  on: { deleted(): void; another(after: EventRecord): void },
+): OpenEvent {
   const session = useSession();
   const { form } = editor;
   const { event, page: storedPage } = useStore(editor.state);
@@ -52,8 +60,11 @@ export function useEventForm(editor: EventEditor, startAt: string | undefined, o
   const { autosave, register, focus, focusFirst } = entry;
   const [question, setQuestion] = useState<Question | null>(null);
   const [reviewed, setReviewed] = useState(false);
-  const pageOf = (field?: string): number => form.pages.findIndex(({ fields }) => fields.some(({ id }) => id === field));
-  const [index, setIndex] = useState(startAt ? pageOf(startAt) : (event.form?.page ?? 0));
+  const pageOf = (field?: string): number =>
+    form.pages.findIndex(({ fields }) => fields.some(({ id }) => id === field));
+  const [index, setIndex] = useState(
+    startAt ? pageOf(startAt) : (event.form?.page ?? 0),
+  );
   const busy = useRef(false);
   const completedAt = useRef(-Infinity);
   useEffect(() => editor.watch(), [editor]);
@@ -62,13 +73,22 @@ export function useEventForm(editor: EventEditor, startAt: string | undefined, o
   }, [startAt, focus]);
   const handlers = useMemo(() => {
     const ids = form.pages.flatMap(({ fields }) => fields.map(({ id }) => id));
-    return { type: autosave.type, commit: autosave.commit, register, next: (id: string) => void focusFirst(ids.slice(ids.indexOf(id) + 1)) };
+    return {
+      type: autosave.type,
+      commit: autosave.commit,
+      register,
+      next: (id: string) => void focusFirst(ids.slice(ids.indexOf(id) + 1)),
+    };
   }, [form, autosave, register, focusFirst]);
 
   const effects = editor.effectsOf(event);
   const lock = lockOf(form.program, session.profile, event, useToday());
   const pages = form.pages
-    .map((each, at) => ({ ...each, index: at, fields: each.fields.filter(({ id }) => !effects.hidden.has(id)) }))
+    .map((each, at) => ({
+      ...each,
+      index: at,
+      fields: each.fields.filter(({ id }) => !effects.hidden.has(id)),
+    }))
     .filter((each) => each.index === 0 || each.fields.length > 0);
 
   function show(next: number): void {
@@ -81,16 +101,34 @@ export function useEventForm(editor: EventEditor, startAt: string | undefined, o
     if (busy.current) return;
     busy.current = true;
     setQuestion(null);
-    inBackground(autosave.flush().then((saved) => (saved ? work() : undefined)).finally(() => (busy.current = false)));
+    inBackground(
+      autosave
+        .flush()
+        .then((saved) => (saved ? work() : undefined))
+        .finally(() => (busy.current = false)),
+    );
   }
 
   return {
-    editor, event, effects, lock, pages, entry, handlers, question,
+    editor,
+    event,
+    effects,
+    lock,
+    pages,
+    entry,
+    handlers,
+    question,
     stored: storedPage !== undefined,
-    issues: issuesOf(session, form, event, effects).filter(({ immediate }) => immediate || reviewed),
+    issues: issuesOf(session, form, event, effects).filter(
+      ({ immediate }) => immediate || reviewed,
+    ),
     readOnly: lock !== null || event.status === "COMPLETED",
     page: Math.max(0, pages.filter((each) => each.index <= index).length - 1),
-    textOf: (id) => entry.unsaved[id]?.text ?? event.form?.drafts[id] ?? editor.valueOf(id) ?? "",
+    textOf: (id) =>
+      entry.unsaved[id]?.text ??
+      event.form?.drafts[id] ??
+      editor.valueOf(id) ??
+      "",
     turnTo: (page) => show(pages[page]?.index ?? 0),
     jumpTo(field) {
       setQuestion(null);
@@ -101,15 +139,18 @@ export function useEventForm(editor: EventEditor, startAt: string | undefined, o
     complete: (another, anyway) =>
       alone(async () => {
         const issues = await editor.review();
-        const doubtful = issues.length > 0 || isEmpty(editor.state.getState().event.values);
+        const doubtful =
+          issues.length > 0 || isEmpty(editor.state.getState().event.values);
         setReviewed(true);
-        if (issues.some(({ blocks }) => blocks) || (doubtful && !anyway)) return setQuestion({ kind: "complete", issues, another });
+        if (issues.some(({ blocks }) => blocks) || (doubtful && !anyway))
+          return setQuestion({ kind: "complete", issues, another });
         await editor.setCompleted(true);
         completedAt.current = performance.now();
         if (another) on.another(editor.state.getState().event);
       }),
     uncomplete() {
-      if (performance.now() - completedAt.current > DOUBLE_TAP_MS) alone(() => editor.setCompleted(false));
+      if (performance.now() - completedAt.current > DOUBLE_TAP_MS)
+        alone(() => editor.setCompleted(false));
     },
     remove: (confirmed) =>
       alone(async () => {

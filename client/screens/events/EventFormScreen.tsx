@@ -11,7 +11,10 @@ import { Page } from "@/components/Page";
 import { Spinner } from "@/components/Spinner";
 import { StatusBadge } from "@/components/StatusBadge";
 import { badgesOf } from "@/hooks/events/event-badges";
-import { type EventEditor, useEventEditor } from "@/hooks/events/useEventEditor";
+import {
+  type EventEditor,
+  useEventEditor,
+} from "@/hooks/events/useEventEditor";
 import { useEventForm } from "@/hooks/events/useEventForm";
 import { space } from "@/constants/tokens";
 import { wording } from "@/constants/wording";
@@ -24,10 +27,15 @@ import { EventPlace } from "./EventPlace";
 
 const words = wording.events;
 
-function OpenForm({ editor, navigation, route }: ScreenProps<"EventForm"> & { editor: EventEditor }): ReactElement {
+function OpenForm({
+  editor,
+  navigation,
+  route,
+}: ScreenProps<"EventForm"> & { editor: EventEditor }): ReactElement {
   const open = useEventForm(editor, route.params.field, {
     deleted: navigation.goBack,
-    another: ({ program, unit, date, attribute }) => navigation.replace("EventForm", { program, unit, date, attribute }),
+    another: ({ program, unit, date, attribute }) =>
+      navigation.replace("EventForm", { program, unit, date, attribute }),
   });
   const { event, stored } = open;
   const { catalog, program } = editor.form;
@@ -36,13 +44,28 @@ function OpenForm({ editor, navigation, route }: ScreenProps<"EventForm"> & { ed
   return (
     <Page
       title={program.displayName}
-      subtitle={[formatDay(event.date), nameOf(catalog, event.unit)].filter(Boolean).join(" · ")}
+      subtitle={[formatDay(event.date), nameOf(catalog, event.unit)]
+        .filter(Boolean)
+        .join(" · ")}
       onBack={() => void open.entry.autosave.flush().then(navigation.goBack)}
-      action={stored && <IconButton icon="trash-2" label={words.delete} onPress={() => open.remove(false)} />}
+      action={
+        stored && (
+          <IconButton
+            icon="trash-2"
+            label={words.delete}
+            onPress={() => open.remove(false)}
+          />
+        )
+      }
       toolbar={
         <View style={styles.line}>
-          <Label variant="overline" tone="muted" style={styles.section}>{page?.title ?? (stored ? "" : words.add)}</Label>
-          {stored && badgesOf(event).map((badge) => <StatusBadge key={badge.word} {...badge} />)}
+          <Label variant="overline" tone="muted" style={styles.section}>
+            {page?.title ?? (stored ? "" : words.add)}
+          </Label>
+          {stored &&
+            badgesOf(event).map((badge) => (
+              <StatusBadge key={badge.word} {...badge} />
+            ))}
         </View>
       }
       footer={placed && <EventFooter open={open} />}
@@ -50,18 +73,34 @@ function OpenForm({ editor, navigation, route }: ScreenProps<"EventForm"> & { ed
     >
       <EventNotices open={open} />
       {open.page === 0 && <EventPlace open={open} />}
-      {placed ? page?.fields.map((field) => <EventAnswer key={field.id} open={open} field={field} />) : <Label tone="muted">{words.placeFirst}</Label>}
+      {placed ? (
+        page?.fields.map((field) => (
+          <EventAnswer key={field.id} open={open} field={field} />
+        ))
+      ) : (
+        <Label tone="muted">{words.placeFirst}</Label>
+      )}
       <EventRemarks open={open} />
     </Page>
   );
 }
 
-export default function EventFormScreen(props: ScreenProps<"EventForm">): ReactElement {
+export default function EventFormScreen(
+  props: ScreenProps<"EventForm">,
+): ReactElement {
   const { value: editor, error } = useEventEditor(props.route.params);
   if (editor) return <OpenForm {...props} editor={editor} />;
   return (
     <Page title={words.title} onBack={props.navigation.goBack}>
-      {error || editor === null ? <EmptyState icon="alert-triangle" title={error ? wording.common.crashTitle : words.gone} body={error} /> : <Spinner />}
+      {error || editor === null ? (
+        <EmptyState
+          icon="alert-triangle"
+          title={error ? wording.common.crashTitle : words.gone}
+          body={error}
+        />
+      ) : (
+        <Spinner />
+      )}
     </Page>
   );
 }

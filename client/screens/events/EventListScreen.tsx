@@ -23,33 +23,88 @@ import { EventFilters } from "./EventFilters";
 
 const words = wording.events;
 
-export default function EventListScreen({ navigation, route }: ScreenProps<"EventList">): ReactElement {
+export default function EventListScreen({
+  navigation,
+  route,
+}: ScreenProps<"EventList">): ReactElement {
   const { program, ...start } = route.params;
   const { catalog } = useSession();
   const [filter, setFilter] = useState<EventFilter>({ query: "", ...start });
   const { value: all, error, items } = useEventList(program, filter);
   const footer = catalog.programs.get(program)?.access && (
-    <ActionButton icon="plus" label={words.add} onPress={() => navigation.navigate("EventForm", { program, unit: filter.unit })} />
+    <ActionButton
+      icon="plus"
+      label={words.add}
+      onPress={() =>
+        navigation.navigate("EventForm", { program, unit: filter.unit })
+      }
+    />
   );
   return (
-    <Page title={nameOf(catalog, program)} subtitle={all && words.count(items.filter((item) => typeof item !== "string").length)} onBack={navigation.goBack} scrolls={false} footer={footer} toolbar={<EventFilters filter={filter} onChange={setFilter} />}>
-      {error ? <EmptyState icon="alert-triangle" title={wording.common.crashTitle} body={error} /> : !all && <Spinner />}
-      {all?.length === 0 && <EmptyState icon="clipboard" title={words.none} body={words.noneHelp} />}
-      {all && all.length > 0 && items.length === 0 && <EmptyState icon="search" title={words.noMatch} body={words.noMatchHelp} />}
+    <Page
+      title={nameOf(catalog, program)}
+      subtitle={
+        all &&
+        words.count(items.filter((item) => typeof item !== "string").length)
+      }
+      onBack={navigation.goBack}
+      scrolls={false}
+      footer={footer}
+      toolbar={<EventFilters filter={filter} onChange={setFilter} />}
+    >
+      {error ? (
+        <EmptyState
+          icon="alert-triangle"
+          title={wording.common.crashTitle}
+          body={error}
+        />
+      ) : (
+        !all && <Spinner />
+      )}
+      {all?.length === 0 && (
+        <EmptyState icon="clipboard" title={words.none} body={words.noneHelp} />
+      )}
+      {all && all.length > 0 && items.length === 0 && (
+        <EmptyState
+          icon="search"
+          title={words.noMatch}
+          body={words.noMatchHelp}
+        />
+      )}
       {items.length > 0 && (
         <FlashList
           data={items}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          keyExtractor={(item) => (typeof item === "string" ? item : item.event.id)}
+          keyExtractor={(item) =>
+            typeof item === "string" ? item : item.event.id
+          }
           getItemType={(item) => typeof item}
           renderItem={({ item }) => (
             <View style={styles.item}>
               {typeof item === "string" ? (
-                <Label variant="overline" tone="muted" role="heading" style={styles.day}>{formatDay(item)}</Label>
+                <Label
+                  variant="overline"
+                  tone="muted"
+                  role="heading"
+                  style={styles.day}
+                >
+                  {formatDay(item)}
+                </Label>
               ) : (
                 <RowGroup>
-                  <Row title={item.title} detail={item.unit} badges={badgesOf(item.event)} onPress={() => navigation.navigate("EventForm", { program, event: { page: item.page, id: item.event.id }, field: item.event.pending?.failure?.element })} />
+                  <Row
+                    title={item.title}
+                    detail={item.unit}
+                    badges={badgesOf(item.event)}
+                    onPress={() =>
+                      navigation.navigate("EventForm", {
+                        program,
+                        event: { page: item.page, id: item.event.id },
+                        field: item.event.pending?.failure?.element,
+                      })
+                    }
+                  />
                 </RowGroup>
               )}
             </View>

@@ -15,8 +15,19 @@ import { wording } from "@/constants/wording";
 import { EventAnswer } from "./EventAnswer";
 
 const DATE_FIELD: EventField = {
-  id: EVENT_DATE, label: wording.events.date, valueType: "DATE", compulsory: true, listed: false,
-  element: { id: EVENT_DATE, displayName: wording.events.date, valueType: "DATE", zeroIsSignificant: false, aggregationType: "NONE", categoryCombo: "" },
+  id: EVENT_DATE,
+  label: wording.events.date,
+  valueType: "DATE",
+  compulsory: true,
+  listed: false,
+  element: {
+    id: EVENT_DATE,
+    displayName: wording.events.date,
+    valueType: "DATE",
+    zeroIsSignificant: false,
+    aggregationType: "NONE",
+    categoryCombo: "",
+  },
 };
 
 /** When and where the event took place. */
@@ -24,10 +35,14 @@ export function EventPlace({ open }: { open: OpenEvent }): ReactElement {
   const { event, readOnly } = open;
   const { catalog, program } = open.editor.form;
   const [sheet, setSheet] = useState<"unit" | "attribute" | null>(null);
-  const units = useMemo(() => unitsReporting(catalog, program.id), [catalog, program]);
+  const units = useMemo(
+    () => unitsReporting(catalog, program.id),
+    [catalog, program],
+  );
   const combo = catalog.categoryCombos.get(program.categoryCombo);
   const unit = catalog.organisationUnits.get(event.unit);
-  const shown = (id: string): string => (id ? nameOf(catalog, id) : wording.common.choose);
+  const shown = (id: string): string =>
+    id ? nameOf(catalog, id) : wording.common.choose;
   const close = (): void => setSheet(null);
   function place(unitId: string, attribute: string): void {
     close();
@@ -36,13 +51,43 @@ export function EventPlace({ open }: { open: OpenEvent }): ReactElement {
   return (
     <>
       <RowGroup>
-        <Row icon="map-pin" caption={wording.picker.unit} title={shown(event.unit)} onPress={readOnly ? undefined : () => setSheet("unit")} />
-        {combo && !combo.isDefault && <Row icon="tag" caption={combo.displayName} title={shown(event.attribute)} disabled={!unit} onPress={readOnly ? undefined : () => setSheet("attribute")} />}
+        <Row
+          icon="map-pin"
+          caption={wording.picker.unit}
+          title={shown(event.unit)}
+          onPress={readOnly ? undefined : () => setSheet("unit")}
+        />
+        {combo && !combo.isDefault && (
+          <Row
+            icon="tag"
+            caption={combo.displayName}
+            title={shown(event.attribute)}
+            disabled={!unit}
+            onPress={readOnly ? undefined : () => setSheet("attribute")}
+          />
+        )}
       </RowGroup>
       <EventAnswer open={open} field={DATE_FIELD} />
-      {sheet === "unit" && <UnitSheet catalog={catalog} units={units} chosen={event.unit} onChoose={(id) => place(id, event.attribute)} onClose={close} />}
+      {sheet === "unit" && (
+        <UnitSheet
+          catalog={catalog}
+          units={units}
+          chosen={event.unit}
+          onChoose={(id) => place(id, event.attribute)}
+          onClose={close}
+        />
+      )}
       {sheet === "attribute" && combo && unit && (
-        <ChoiceSheet title={combo.displayName} chosen={[event.attribute]} choices={offeredAttributes(combo, unit, { start: event.date, end: event.date }).map(({ id, displayName }) => ({ id, label: displayName }))} onChoose={(id) => place(event.unit, id)} onClose={close} />
+        <ChoiceSheet
+          title={combo.displayName}
+          chosen={[event.attribute]}
+          choices={offeredAttributes(combo, unit, {
+            start: event.date,
+            end: event.date,
+          }).map(({ id, displayName }) => ({ id, label: displayName }))}
+          onChoose={(id) => place(event.unit, id)}
+          onClose={close}
+        />
       )}
     </>
   );

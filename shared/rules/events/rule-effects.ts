@@ -1,7 +1,12 @@
 import type { EventFormState, EventRecord } from "../../models/event";
 import { isSameContent } from "./event-page";
 
-export interface RuleMessage { field?: string; text: string; kind: "error" | "warning" | "info"; onComplete: boolean }
+export interface RuleMessage {
+  field?: string;
+  text: string;
+  kind: "error" | "warning" | "info";
+  onComplete: boolean;
+}
 
 /** What a program's rules say about one event. */
 export interface RuleEffects {
@@ -20,7 +25,13 @@ export interface ProgramRules {
 }
 
 export function noEffects(): RuleEffects {
-  return { hidden: new Set(), hiddenOptions: new Map(), assigned: new Map(), mandatory: new Set(), messages: [] };
+  return {
+    hidden: new Set(),
+    hiddenOptions: new Map(),
+    assigned: new Map(),
+    mandatory: new Set(),
+    messages: [],
+  };
 }
 
 export const NO_RULES: ProgramRules = { broken: [], run: noEffects };
@@ -44,12 +55,16 @@ function applyOnce(event: EventRecord, effects: RuleEffects): EventRecord {
 }
 
 /** Sets hidden answers aside, brings back those shown again, and assigns, until nothing changes. */
-export function applyRules(rules: ProgramRules, start: EventRecord): { event: EventRecord; effects: RuleEffects } {
+export function applyRules(
+  rules: ProgramRules,
+  start: EventRecord,
+): { event: EventRecord; effects: RuleEffects } {
   let before = start;
   for (let pass = 1; ; pass += 1) {
     const effects = rules.run(before);
     const event = applyOnce(before, effects);
-    if (pass === MOST_PASSES || isSameContent(before, event)) return { event, effects };
+    if (pass === MOST_PASSES || isSameContent(before, event))
+      return { event, effects };
     before = event;
   }
 }

@@ -7,6 +7,8 @@ import { Label } from "@/components/Label";
 import { wording } from "@/constants/wording";
 
 import type { ControlProps } from "./control-props";
+import { CoordinateControl } from "./CoordinateControl";
+import { DatedControl } from "./DatedControl";
 import { OptionControl } from "./OptionControl";
 import { TextControl } from "./TextControl";
 import { UnitControl } from "./UnitControl";
@@ -38,6 +40,9 @@ export const ValueControl = memo(function ValueControl(
       </Label>
     );
   if (options) return <OptionControl {...props} options={options} />;
+  if (["DATE", "AGE", "TIME"].includes(valueType))
+    return <DatedControl {...props} />;
+  if (valueType === "COORDINATE") return <CoordinateControl {...props} />;
   return valueType === "ORGANISATION_UNIT" ? (
     <UnitControl {...props} />
   ) : (

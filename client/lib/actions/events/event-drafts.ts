@@ -10,8 +10,15 @@ export async function adoptEventDrafts(session: Session): Promise<void> {
     for (const event of events) {
       const drafts = Object.entries(event.form?.drafts ?? {});
       const form = eventFormOf(session.catalog, event.program);
-      if (!form || drafts.length === 0 || event.status === "COMPLETED") continue;
-      const editor = new EventEditor(session, form, await loadRules(form), event, page);
+      if (!form || drafts.length === 0 || event.status === "COMPLETED")
+        continue;
+      const editor = new EventEditor(
+        session,
+        form,
+        await loadRules(form),
+        event,
+        page,
+      );
       for (const [field, text] of drafts) await editor.commit(field, { text });
     }
   }

@@ -3,10 +3,25 @@ import { createStore, type StoreApi } from "zustand";
 
 import type { EventFormState, EventRecord } from "@shared/models/event";
 import { isEmpty, withEntry } from "@shared/rules/collections";
-import { EVENT_DATE, type EventForm, isLikelyDuplicate } from "@shared/rules/events/event-form";
+import {
+  EVENT_DATE,
+  type EventForm,
+  isLikelyDuplicate,
+} from "@shared/rules/events/event-form";
 import { lockOf } from "@shared/rules/events/event-lock";
-import { addEvent, changeEvent, editEvent, isOnServer } from "@shared/rules/events/event-page";
-import { applyRules, BLANK_FORM, NO_RULES, type ProgramRules, type RuleEffects } from "@shared/rules/events/rule-effects";
+import {
+  addEvent,
+  changeEvent,
+  editEvent,
+  isOnServer,
+} from "@shared/rules/events/event-page";
+import {
+  applyRules,
+  BLANK_FORM,
+  NO_RULES,
+  type ProgramRules,
+  type RuleEffects,
+} from "@shared/rules/events/rule-effects";
 import { readInput } from "@shared/rules/typed-input";
 
 import { appendToProgram, pageNames } from "@/lib/storage/event-pages";
@@ -21,24 +36,43 @@ const LETTERS = "abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const CHARACTERS = `${LETTERS}0123456789`;
 
 export function freshEventId(): string {
-  return Array.from(getRandomValues(new Uint32Array(11)), (number, at) => CHARACTERS[number % (at === 0 ? LETTERS : CHARACTERS).length]).join("");
+  return Array.from(
+    getRandomValues(new Uint32Array(11)),
+    (number, at) =>
+      CHARACTERS[number % (at === 0 ? LETTERS : CHARACTERS).length],
+  ).join("");
 }
 
 const compiled = new WeakMap<EventForm, ProgramRules>();
 
 export async function loadRules(form: EventForm): Promise<ProgramRules> {
-  if (![...form.catalog.programRules.values()].some(({ program }) => program === form.program.id)) return NO_RULES;
-  const rules = compiled.get(form) ?? (await loadRuleCompiler()).compileRules(form);
+  if (
+    ![...form.catalog.programRules.values()].some(
+      ({ program }) => program === form.program.id,
+    )
+  )
+    return NO_RULES;
+  const rules =
+    compiled.get(form) ?? (await loadRuleCompiler()).compileRules(form);
   compiled.set(form, rules);
   return rules;
 }
 
-function withForm(event: EventRecord, change: Partial<EventFormState>): EventRecord {
+function withForm(
+  event: EventRecord,
+  change: Partial<EventFormState>,
+): EventRecord {
   return { ...event, form: { ...BLANK_FORM, ...event.form, ...change } };
 }
 
-function withDraft(event: EventRecord, field: string, text: string | null): EventRecord {
-  return withForm(event, { drafts: withEntry(event.form?.drafts ?? {}, field, text) });
+function withDraft(
+  event: EventRecord,
+  field: string,
+  text: string | null,
+): EventRecord {
+  return withForm(event, {
+    drafts: withEntry(event.form?.drafts ?? {}, field, text),
+  });
 }
 
 /** Every change to one event. A new event is only in memory until it has an answer. */
@@ -49,7 +83,13 @@ export class EventEditor implements FieldWriter {
   private deleted = false;
   private lastRun?: { key: string; effects: RuleEffects };
 
-  constructor(private readonly session: Session, readonly form: EventForm, readonly rules: ProgramRules, event: EventRecord, page?: string) {
+  constructor(
+    private readonly session: Session,
+    readonly form: EventForm,
+    readonly rules: ProgramRules,
+    event: EventRecord,
+    page?: string,
+  ) {
     this.state = createStore(() => ({ event, page }));
   }
 
@@ -60,8 +100,14 @@ export class EventEditor implements FieldWriter {
 
   /** Remembers its last answer, so that keeping a half-typed draft runs no rule. */
   effectsOf(event: EventRecord): RuleEffects {
-    const key = JSON.stringify([event.values, event.date, event.unit, event.status]);
-    if (this.lastRun?.key !== key) this.lastRun = { key, effects: this.rules.run(event) };
+    const key = JSON.stringify([
+      event.values,
+      event.date,
+      event.unit,
+      event.status,
+    ]);
+    if (this.lastRun?.key !== key)
+      this.lastRun = { key, effects: this.rules.run(event) };
     return this.lastRun.effects;
   }
 
@@ -77,10 +123,19 @@ export class EventEditor implements FieldWriter {
   commit(id: string, { text }: Pick<Typing, "text">): Promise<void> {
     const { session, form } = this;
     return this.change((event) => {
-      const spec = id === EVENT_DATE ? { valueType: "DATE" } : form.fields.get(id);
+      const spec =
+        id === EVENT_DATE ? { valueType: "DATE" } : form.fields.get(id);
       const reading = spec && readInput(spec, text, todayOf(session));
-      if (!reading || reading.problem || (id === EVENT_DATE && dateProblem(session, form, text))) return withDraft(event, id, text);
-      const answer = id === EVENT_DATE ? { date: reading.value ?? event.date } : { values: withEntry(event.values, id, reading.value) };
+      if (
+        !reading ||
+        reading.problem ||
+        (id === EVENT_DATE && dateProblem(session, form, text))
+      )
+        return withDraft(event, id, text);
+      const answer =
+        id === EVENT_DATE
+          ? { date: reading.value ?? event.date }
+          : { values: withEntry(event.values, id, reading.value) };
       return this.settle({ ...withDraft(event, id, null), ...answer });
     });
   }
@@ -97,22 +152,44 @@ export class EventEditor implements FieldWriter {
   async review(): Promise<EventIssue[]> {
     await this.turn;
     const { session, form } = this;
-    const { event, effects } = applyRules(this.rules, { ...this.state.getState().event, status: "COMPLETED" });
+    const { event, effects } = applyRules(this.rules, {
+      ...this.state.getState().event,
+      status: "COMPLETED",
+    });
     const issues = issuesOf(session, form, event, effects);
     let twin = false;
-    await session.store.eventPages.scan(pageNames(session.store, event.program), ({ events }) => {
-      twin ||= events.some((other) => other.id !== event.id && !other.removed && isLikelyDuplicate(form, event, other));
-    });
+    await session.store.eventPages.scan(
+      pageNames(session.store, event.program),
+      ({ events }) => {
+        twin ||= events.some(
+          (other) =>
+            other.id !== event.id &&
+            !other.removed &&
+            isLikelyDuplicate(form, event, other),
+        );
+      },
+    );
     const { duplicate: title, duplicateWhy: detail } = wording.events;
-    return twin ? [...issues, { title, detail, blocks: false, immediate: false, holdsDraft: false }] : issues;
+    return twin
+      ? [
+          ...issues,
+          { title, detail, blocks: false, immediate: false, holdsDraft: false },
+        ]
+      : issues;
   }
 
   setCompleted(completed: boolean): Promise<void> {
     const { session } = this;
     const status = completed ? "COMPLETED" : "ACTIVE";
     return this.change((event) => {
-      if (event.status === status || lockOf(this.form.program, session.profile, event, todayOf(session))) return event;
-      const completion = completed ? { by: session.profile.username, at: timestampOf(session) } : undefined;
+      if (
+        event.status === status ||
+        lockOf(this.form.program, session.profile, event, todayOf(session))
+      )
+        return event;
+      const completion = completed
+        ? { by: session.profile.username, at: timestampOf(session) }
+        : undefined;
       return this.settle({ ...event, status, completion });
     });
   }
@@ -134,18 +211,34 @@ export class EventEditor implements FieldWriter {
     });
   }
 
-  
   private settle(start: EventRecord): EventRecord {
-    const { event } = applyRules({ ...this.rules, run: (each) => this.effectsOf(each) }, start);
+    const { event } = applyRules(
+      { ...this.rules, run: (each) => this.effectsOf(each) },
+      start,
+    );
     return event;
   }
 
   private withNeeds(event: EventRecord): EventRecord {
     if (!event.pending) return event;
-    const needs = issuesOf(this.session, this.form, event, this.effectsOf(event))
+    const needs = issuesOf(
+      this.session,
+      this.form,
+      event,
+      this.effectsOf(event),
+    )
       .filter(({ holdsDraft }) => holdsDraft)
-      .map(({ field, title, detail }) => ({ element: field, message: `${title}: ${detail}` }));
-    return { ...event, pending: { ...event.pending, needs: needs.length > 0 ? needs : undefined } };
+      .map(({ field, title, detail }) => ({
+        element: field,
+        message: `${title}: ${detail}`,
+      }));
+    return {
+      ...event,
+      pending: {
+        ...event.pending,
+        needs: needs.length > 0 ? needs : undefined,
+      },
+    };
   }
 
   private change(edit: (event: EventRecord) => EventRecord): Promise<void> {
@@ -156,12 +249,16 @@ export class EventEditor implements FieldWriter {
       const at = timestampOf(this.session);
       const check = (each: EventRecord): EventRecord => this.withNeeds(each);
       if (page) {
-        await store.eventPages.update(page, (stored) => changeEvent(editEvent(stored, event.id, at, edit), event.id, check));
+        await store.eventPages.update(page, (stored) =>
+          changeEvent(editEvent(stored, event.id, at, edit), event.id, check),
+        );
         return this.reread();
       }
       const next = edit(event);
       if (!this.isTouched(next)) return this.state.setState({ event: next });
-      const name = await appendToProgram(store, event.program, (stored) => changeEvent(addEvent(stored, next, at), event.id, check));
+      const name = await appendToProgram(store, event.program, (stored) =>
+        changeEvent(addEvent(stored, next, at), event.id, check),
+      );
       this.state.setState({ event: next, page: name });
       this.reread();
     });
@@ -178,7 +275,11 @@ export class EventEditor implements FieldWriter {
 
   private reread(): void {
     const { event, page } = this.state.getState();
-    const stored = page && this.session.store.eventPages.peek(page)?.events.find(({ id }) => id === event.id);
+    const stored =
+      page &&
+      this.session.store.eventPages
+        .peek(page)
+        ?.events.find(({ id }) => id === event.id);
     if (stored && stored !== event) this.state.setState({ event: stored });
   }
 

@@ -21,24 +21,51 @@ export interface EventIssue {
 }
 
 /** Why this text cannot be the event's date, if it cannot. */
-export function dateProblem(session: Session, form: EventForm, text: string): string | null {
+export function dateProblem(
+  session: Session,
+  form: EventForm,
+  text: string,
+): string | null {
   const today = todayOf(session);
   const reading = readInput({ valueType: "DATE" }, text, today);
   if (reading.problem) return wording.valueProblems[reading.problem];
   if (!reading.value) return wording.events.needsDate;
-  return isDateExpired(form.program, session.profile, reading.value, today) ? wording.events.locks.expired : null;
+  return isDateExpired(form.program, session.profile, reading.value, today)
+    ? wording.events.locks.expired
+    : null;
 }
 
-export function issuesOf(session: Session, form: EventForm, event: EventRecord, effects: RuleEffects): EventIssue[] {
+export function issuesOf(
+  session: Session,
+  form: EventForm,
+  event: EventRecord,
+  effects: RuleEffects,
+): EventIssue[] {
   const drafts = event.form?.drafts ?? {};
   const strict = form.stage.validationStrategy !== "ON_COMPLETE";
   const issues: EventIssue[] = [];
-  function add(field: string | undefined, detail: string, more?: Partial<EventIssue>): void {
-    const title = field === EVENT_DATE ? wording.events.date : (form.fields.get(field ?? "")?.label ?? form.program.displayName);
-    issues.push({ field, title, detail, blocks: true, immediate: true, holdsDraft: false, ...more });
+  function add(
+    field: string | undefined,
+    detail: string,
+    more?: Partial<EventIssue>,
+  ): void {
+    const title =
+      field === EVENT_DATE
+        ? wording.events.date
+        : (form.fields.get(field ?? "")?.label ?? form.program.displayName);
+    issues.push({
+      field,
+      title,
+      detail,
+      blocks: true,
+      immediate: true,
+      holdsDraft: false,
+      ...more,
+    });
   }
   const dateDraft = drafts[EVENT_DATE];
-  const badDate = dateDraft !== undefined && dateProblem(session, form, dateDraft);
+  const badDate =
+    dateDraft !== undefined && dateProblem(session, form, dateDraft);
   if (badDate) add(EVENT_DATE, badDate);
   for (const field of form.pages.flatMap((page) => page.fields)) {
     const { id } = field;
@@ -48,13 +75,24 @@ export function issuesOf(session: Session, form: EventForm, event: EventRecord, 
     const stored = value && checkValue(field, value);
     if (stored) add(id, wording.valueProblems[stored], { holdsDraft: true });
     else if (typed) add(id, wording.valueProblems[typed]);
-    else if (value?.split(",").some((code) => effects.hiddenOptions.get(id)?.has(code))) add(id, wording.valueProblems.notOption);
+    else if (
+      value?.split(",").some((code) => effects.hiddenOptions.get(id)?.has(code))
+    )
+      add(id, wording.valueProblems.notOption);
     if (!value && (field.compulsory || effects.mandatory.has(id)))
-      add(id, wording.completion.missing, { immediate: false, holdsDraft: strict });
+      add(id, wording.completion.missing, {
+        immediate: false,
+        holdsDraft: strict,
+      });
   }
   for (const { field, text, kind, onComplete } of effects.messages) {
     const blocks = kind === "error";
-    if (kind !== "info") add(field, text, { blocks, immediate: !onComplete, holdsDraft: blocks && strict && !onComplete });
+    if (kind !== "info")
+      add(field, text, {
+        blocks,
+        immediate: !onComplete,
+        holdsDraft: blocks && strict && !onComplete,
+      });
   }
   return issues;
 }
