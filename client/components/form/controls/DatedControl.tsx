@@ -1,7 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { dateToDay, dayToDate, isRealDay, shiftMonths } from "@shared/rules/days";
+import {
+  dateToDay,
+  dayToDate,
+  isRealDay,
+  shiftMonths,
+} from "@shared/rules/days";
 import { toPlainDigits } from "@shared/rules/typed-input";
 
 import { TextBox } from "@/components/TextBox";
@@ -21,18 +26,28 @@ export function DatedControl(props: ControlProps): ReactElement {
   const [years, setYears] = useState("");
   const [opened] = useState(() => new Date());
   const mode = field.valueType === "TIME" ? "time" : "date";
-  const time = /^([01]\d|2[0-3]):[0-5]\d$/.test(text) ? new Date(`2000-01-01T${text}`) : opened;
+  const time = /^([01]\d|2[0-3]):[0-5]\d$/.test(text)
+    ? new Date(`2000-01-01T${text}`)
+    : opened;
 
   function pick(picked: Date): void {
     setPicks(picks + 1);
     setYears("");
-    void handlers.commit(id, mode === "date" ? dateToDay(picked) : picked.toTimeString().slice(0, 5));
+    void handlers.commit(
+      id,
+      mode === "date" ? dateToDay(picked) : picked.toTimeString().slice(0, 5),
+    );
   }
 
   function typeYears(typed: string): void {
     const digits = toPlainDigits(typed);
     setYears(typed);
-    handlers.type(id, /^\d{1,3}$/.test(digits) ? shiftMonths(dateToDay(opened), -12 * Number(digits)) : digits);
+    handlers.type(
+      id,
+      /^\d{1,3}$/.test(digits)
+        ? shiftMonths(dateToDay(opened), -12 * Number(digits))
+        : digits,
+    );
   }
 
   return (
@@ -41,16 +56,37 @@ export function DatedControl(props: ControlProps): ReactElement {
         {/* A pick replaces whatever was being typed. */}
         <TextControl key={picks} {...props} />
       </View>
-      {!readOnly && <SystemPicker mode={mode} label={words.pick(name)} value={isRealDay(text) ? dayToDate(text) : time} latest={mode === "time" || field.allowFutureDate ? undefined : opened} onPick={pick} />}
+      {!readOnly && (
+        <SystemPicker
+          mode={mode}
+          label={words.pick(name)}
+          value={isRealDay(text) ? dayToDate(text) : time}
+          latest={mode === "time" || field.allowFutureDate ? undefined : opened}
+          onPick={pick}
+        />
+      )}
       {!readOnly && field.valueType === "AGE" && (
-        <TextBox aria-label={words.inYears(name)} placeholder={words.years} keyboardType="number-pad" value={years} onChangeText={typeYears} onBlur={() => void handlers.commit(id)} style={styles.years} />
+        <TextBox
+          aria-label={words.inYears(name)}
+          placeholder={words.years}
+          keyboardType="number-pad"
+          value={years}
+          onChangeText={typeYears}
+          onBlur={() => void handlers.commit(id)}
+          style={styles.years}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: space.xs,
+  },
   text: { flexGrow: 1, flexBasis: 120 },
   years: { width: "100%" },
 });

@@ -11,7 +11,13 @@ import { wording } from "@/constants/wording";
 import type { PickerProps } from "./picker-props";
 
 /** A button for the phone's own calendar or clock. Android shows a dialog; iOS needs a sheet around it. */
-export function SystemPicker({ mode, label, value, latest, onPick }: PickerProps): ReactElement {
+export function SystemPicker({
+  mode,
+  label,
+  value,
+  latest,
+  onPick,
+}: PickerProps): ReactElement {
   const [shown, setShown] = useState<Date | null>(null);
   const { text } = usePalette();
   const close = (): void => setShown(null);
@@ -21,14 +27,41 @@ export function SystemPicker({ mode, label, value, latest, onPick }: PickerProps
   }
   return (
     <>
-      <IconButton icon={mode === "date" ? "calendar" : "clock"} label={label} onPress={() => setShown(value)} />
-      {shown && (Platform.OS === "ios" ? (
-        <BottomSheet title={label} onClose={close} footer={<ActionButton label={wording.inputs.done} onPress={() => pick(shown)} />}>
-          <DateTimePicker mode={mode} display="spinner" textColor={text} value={shown} maximumDate={latest} onValueChange={(_event, picked) => setShown(picked)} />
-        </BottomSheet>
-      ) : (
-        <DateTimePicker mode={mode} value={shown} maximumDate={latest} onValueChange={(_event, picked) => pick(picked)} onDismiss={close} />
-      ))}
+      <IconButton
+        icon={mode === "date" ? "calendar" : "clock"}
+        label={label}
+        onPress={() => setShown(value)}
+      />
+      {shown &&
+        (Platform.OS === "ios" ? (
+          <BottomSheet
+            title={label}
+            onClose={close}
+            footer={
+              <ActionButton
+                label={wording.inputs.done}
+                onPress={() => pick(shown)}
+              />
+            }
+          >
+            <DateTimePicker
+              mode={mode}
+              display="spinner"
+              textColor={text}
+              value={shown}
+              maximumDate={latest}
+              onValueChange={(_event, picked) => setShown(picked)}
+            />
+          </BottomSheet>
+        ) : (
+          <DateTimePicker
+            mode={mode}
+            value={shown}
+            maximumDate={latest}
+            onValueChange={(_event, picked) => pick(picked)}
+            onDismiss={close}
+          />
+        ))}
     </>
   );
 }
