@@ -6,12 +6,14 @@ import {
   field,
   freshInstall,
   goHome,
+  openTab,
   pause,
   press,
   restart,
   screen,
   see,
   signIn,
+  syncAll,
   type,
 } from "../support/phone";
 
@@ -130,4 +132,27 @@ test("a compulsory field blocks completion, and a completed event reopens", asyn
   await pause(500);
   await press("Uncomplete");
   await see("Complete and add another");
+});
+
+test("check 12: a synced event cannot be deleted", async () => {
+  await enter("Name", "Awa");
+  await goHome();
+  await syncAll();
+  await openTab("Home");
+  await openList();
+  await press("Awa");
+  await press("Delete");
+  await see(/It has been synced/);
+});
+
+test("Complete and add another keeps the date, and warns of a duplicate", async () => {
+  await enter("Event date", "2026-04-02");
+  await enter("Name", "Awa");
+  await press("Complete and add another");
+  await see("New event");
+  await pause(200);
+  expect((await field("Event date")).props.value).toBe("2026-04-02");
+  await enter("Name", "Awa");
+  await press(/^Complete$/);
+  await see("Possible duplicate");
 });

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from "react";
+import { type ComponentProps, type ReactElement, useState } from "react";
 import { Platform } from "react-native";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import type NativePicker from "@react-native-community/datetimepicker";
 
 import { ActionButton } from "@/components/ActionButton";
 import { BottomSheet } from "@/components/BottomSheet";
@@ -9,6 +9,16 @@ import { usePalette } from "@/hooks/presentation/usePalette";
 import { wording } from "@/constants/wording";
 
 import type { PickerProps } from "./picker-props";
+
+/** The package needs its native module at import, so it is loaded when a picker is first opened. */
+function DateTimePicker(
+  props: ComponentProps<typeof NativePicker>,
+): ReactElement {
+  const Picker: typeof NativePicker =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require("@react-native-community/datetimepicker").default;
+  return <Picker {...props} />;
+}
 
 /** A button for the phone's own calendar or clock. Android shows a dialog; iOS needs a sheet around it. */
 export function SystemPicker({
