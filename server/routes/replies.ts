@@ -13,14 +13,12 @@ export function sendMessage(
   status: number,
   content: object,
 ): void {
-  response
-    .status(status)
-    .json({
-      httpStatus: STATUS_CODES[status],
-      httpStatusCode: status,
-      status: status < 400 ? "OK" : "ERROR",
-      ...content,
-    });
+  response.status(status).json({
+    httpStatus: STATUS_CODES[status],
+    httpStatusCode: status,
+    status: status < 400 ? "OK" : "ERROR",
+    ...content,
+  });
 }
 
 /** As in DHIS2 2.42, a partial success comes under 409. */

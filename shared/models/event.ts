@@ -35,6 +35,8 @@ export interface EventFormState {
   page: number;
   /** Text that is not an answer, half typed or invalid, by data element id. */
   drafts: Record<string, string>;
+  /** The day each invalid draft was refused. It is judged as of then, so a future date never turns valid. */
+  refusedOn?: Record<string, string>;
   /** Answers that a rule hides, kept in case the field is shown again. */
   hidden: Record<string, string>;
 }

@@ -12,6 +12,7 @@ import {
   restart,
   screen,
   see,
+  setToday,
   signIn,
   syncAll,
   type,
@@ -155,4 +156,14 @@ test("Complete and add another keeps the date, and warns of a duplicate", async 
   await enter("Name", "Awa");
   await press(/^Complete$/);
   await see("Possible duplicate");
+});
+
+test("a date refused for being in the future never becomes the event's by waiting", async () => {
+  await enter("Name", "Awa");
+  await enter("Event date", "2026-04-20");
+  await see("The date cannot be in the future.");
+  await restart(() => setToday("2026-04-25"));
+  await openList();
+  await press("Awa");
+  await see("The date cannot be in the future.");
 });

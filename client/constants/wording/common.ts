@@ -3,7 +3,6 @@ import type { Doubt } from "@shared/models/delivery";
 export const common = {
   appName: "Health Data Collection",
   back: "Back",
-  notBuilt: "Not built yet",
   close: "Close",
   cancel: "Cancel",
   dismiss: "Dismiss",

@@ -6,11 +6,8 @@ import { eventFormOf } from "@shared/rules/events/event-form";
 import { unitsReporting } from "@shared/rules/units";
 
 import { useSession } from "@/hooks/useSession";
-import {
-  EventEditor,
-  freshEventId,
-  loadRules,
-} from "@/lib/actions/events/event-editor";
+import { EventEditor, loadRules } from "@/lib/actions/events/event-editor";
+import { freshId } from "@/lib/device/fresh-id";
 import { type Session, todayOf } from "@/lib/stores/session";
 
 import { type Loaded, useLoaded } from "./useLoaded";
@@ -43,7 +40,7 @@ async function openEditor(
   const units = unitsReporting(catalog, target.program);
   const combo = catalog.categoryCombos.get(form.program.categoryCombo);
   const event: EventRecord = {
-    id: freshEventId(),
+    id: freshId(),
     program: target.program,
     stage: form.stage.id,
     unit:

@@ -8,7 +8,9 @@ import { EventEditor, loadRules } from "./event-editor";
 export async function adoptEventDrafts(session: Session): Promise<void> {
   for (const [page, { events }] of session.store.eventPages.unsettled) {
     for (const event of events) {
-      const drafts = Object.entries(event.form?.drafts ?? {});
+      const drafts = Object.entries(event.form?.drafts ?? {}).filter(
+        ([field]) => !event.form?.refusedOn?.[field],
+      );
       const form = eventFormOf(session.catalog, event.program);
       if (!form || drafts.length === 0 || event.status === "COMPLETED")
         continue;

@@ -1,4 +1,3 @@
-import { getRandomValues } from "expo-crypto";
 import { createStore, type StoreApi } from "zustand";
 
 import type { EventFormState, EventRecord } from "@shared/models/event";
@@ -32,17 +31,6 @@ import type { FieldWriter, Typing } from "../autosave";
 import { dateProblem, type EventIssue, issuesOf } from "./event-issues";
 import { loadRuleCompiler } from "./rule-compiler";
 
-const LETTERS = "abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ";
-const CHARACTERS = `${LETTERS}0123456789`;
-
-export function freshEventId(): string {
-  return Array.from(
-    getRandomValues(new Uint32Array(11)),
-    (number, at) =>
-      CHARACTERS[number % (at === 0 ? LETTERS : CHARACTERS).length],
-  ).join("");
-}
-
 const compiled = new WeakMap<EventForm, ProgramRules>();
 
 export async function loadRules(form: EventForm): Promise<ProgramRules> {
@@ -69,8 +57,10 @@ function withDraft(
   event: EventRecord,
   field: string,
   text: string | null,
+  refusedOn: string | null = null,
 ): EventRecord {
   return withForm(event, {
+    refusedOn: withEntry(event.form?.refusedOn ?? {}, field, refusedOn),
     drafts: withEntry(event.form?.drafts ?? {}, field, text),
   });
 }
@@ -131,7 +121,7 @@ export class EventEditor implements FieldWriter {
         reading.problem ||
         (id === EVENT_DATE && dateProblem(session, form, text))
       )
-        return withDraft(event, id, text);
+        return withDraft(event, id, text, todayOf(session));
       const answer =
         id === EVENT_DATE
           ? { date: reading.value ?? event.date }

@@ -25,8 +25,8 @@ export function dateProblem(
   session: Session,
   form: EventForm,
   text: string,
+  today = todayOf(session),
 ): string | null {
-  const today = todayOf(session);
   const reading = readInput({ valueType: "DATE" }, text, today);
   if (reading.problem) return wording.valueProblems[reading.problem];
   if (!reading.value) return wording.events.needsDate;
@@ -42,6 +42,8 @@ export function issuesOf(
   effects: RuleEffects,
 ): EventIssue[] {
   const drafts = event.form?.drafts ?? {};
+  const judgedOn = (field: string): string =>
+    event.form?.refusedOn?.[field] ?? todayOf(session);
   const strict = form.stage.validationStrategy !== "ON_COMPLETE";
   const issues: EventIssue[] = [];
   function add(
@@ -65,13 +67,14 @@ export function issuesOf(
   }
   const dateDraft = drafts[EVENT_DATE];
   const badDate =
-    dateDraft !== undefined && dateProblem(session, form, dateDraft);
+    dateDraft !== undefined &&
+    dateProblem(session, form, dateDraft, judgedOn(EVENT_DATE));
   if (badDate) add(EVENT_DATE, badDate);
   for (const field of form.pages.flatMap((page) => page.fields)) {
     const { id } = field;
     if (effects.hidden.has(id)) continue;
     const [draft, value] = [drafts[id], event.values[id]];
-    const typed = draft && readInput(field, draft, todayOf(session)).problem;
+    const typed = draft && readInput(field, draft, judgedOn(id)).problem;
     const stored = value && checkValue(field, value);
     if (stored) add(id, wording.valueProblems[stored], { holdsDraft: true });
     else if (typed) add(id, wording.valueProblems[typed]);
