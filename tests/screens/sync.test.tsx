@@ -29,7 +29,8 @@ beforeEach(async () => {
   await signIn("amina");
 });
 
-afterEach(() => jest.spyOn(globalThis, "setTimeout").mockRestore());
+const realTimeout = globalThis.setTimeout;
+afterEach(() => void (globalThis.setTimeout = realTimeout));
 
 async function enterInMarch(values) {
   await openForm("Outpatients", "March 2026");
@@ -71,14 +72,12 @@ test("check 11: a refused value keeps its message across a restart, and the othe
 
 test("no answer in 30 seconds marks the value as an error that can be retried", async () => {
   await enterInMarch({ Admissions: "4" });
-  const { setTimeout: real } = globalThis;
-  const timers = jest
-    .spyOn(globalThis, "setTimeout")
-    .mockImplementation((run, ms) => real(run, ms === 30_000 ? 300 : ms));
+  globalThis.setTimeout = (run, ms, ...rest) =>
+    realTimeout(run, ms === 30_000 ? 1000 : ms, ...rest);
   server.faults.delay(3000);
   await syncAll();
   await button("1 value, The server did not answer within 30 seconds");
-  timers.mockRestore();
+  globalThis.setTimeout = realTimeout;
   server.faults.clear();
   await press("Retry");
   await see("Everything is on the server");
