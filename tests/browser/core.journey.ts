@@ -64,7 +64,7 @@ test("checks 3 and 6: offline entry, an invalid value, then sync", async ({
   await expect(field(page, "Admissions")).toBeInViewport({ ratio: 1 });
   await field(page, "Admissions").fill("12");
   await page.keyboard.press("Enter");
-  await expect(field(page, "Referrals")).toBeFocused();
+  await expect(field(page, "Last audit")).toBeFocused();
   await enter(page, "Referrals", "abc");
   await see(page, "Enter a whole number.");
   await press(page, "Back");
