@@ -96,7 +96,9 @@ export function importEvents(
       occurred: event.occurredAt,
       status: event.status,
       values: mergedValues(event, stored),
-      geometry: event.geometry ?? null,
+      // A rescue file carries no geometry, so an admin's import keeps the stored one.
+      geometry:
+        event.geometry ?? (caller.isAdmin ? (stored?.geometry ?? null) : null),
       completedAt: isComplete ? (stored?.completedAt ?? now) : null,
       completedBy: isComplete ? (stored?.completedBy ?? username) : null,
       updatedAt: now,

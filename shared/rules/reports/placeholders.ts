@@ -5,8 +5,8 @@ import { escapeHtml } from "./html";
 const PLACEHOLDER =
   /\[([A-Za-z][A-Za-z0-9]{10})(?:\.([A-Za-z][A-Za-z0-9]{10}))?\]/g;
 
-/** `[Information]` has the shape of an id. */
-const WORD = /^([A-Z]?[a-z]+|[A-Z]+)$/;
+/** `[Information]`, `[OrgUnitName]` and `[January2026]` have the shape of an id. */
+const WORD = /^([A-Z]?[a-z]{2,}([A-Z][a-z]{2,})*|[A-Z]+)\d*$/;
 
 /** Replaces `[element]` and `[element.combo]`. Other bracketed text is left alone. */
 export function fillPlaceholders(

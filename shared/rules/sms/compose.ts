@@ -4,7 +4,8 @@ import { type Catalog, nameOf } from "../catalog";
 import { groupBy } from "../collections";
 import type { Day } from "../days";
 import { formLayout } from "../form-layout";
-import { cellKey } from "../sheet";
+import { cellKey, splitCellKey } from "../sheet";
+import { isDroppedZero } from "../value-types";
 import { type AddressRefusal, addressForm } from "./addressing";
 import { fitsOneSms } from "./alphabet";
 import { completesForm, separatorOf } from "./read";
@@ -185,6 +186,8 @@ export function composeSms(
 
   const completes = completesForm(command, (operand) => {
     const key = keyOf(operand);
+    const element = catalog.dataElements.get(splitCellKey(key).element);
+    if (isDroppedZero(element, sheet.values[key] ?? null)) return false;
     const pending = sheet.pending[key];
     if (!pending) return key in sheet.values;
     return included.has(key) || !!pending.texted || pending.base !== null;
